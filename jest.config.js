@@ -9,6 +9,8 @@ const transformedPackages = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  'fast-check',
+  'pure-rand',
 ];
 
 function createProject(platform) {
