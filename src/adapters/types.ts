@@ -79,6 +79,11 @@ export interface LocalNotification {
 }
 
 export interface LocalNotifications {
+  /**
+   * Android delivers late without the exact-alarm permission. If it is missing, this opens its
+   * system screen and resolves on return. Otherwise, and on iOS, it resolves at once.
+   */
+  requestExactDelivery(): Promise<void>;
   /** Cancels every scheduled notification, then schedules `notifications`. */
   replaceAll(notifications: LocalNotification[]): Promise<void>;
 }

@@ -1,0 +1,13 @@
+import * as Notifications from 'expo-notifications';
+
+/** Without a handler, a notification that arrives while the app is open is not presented. */
+export function enableForegroundNotifications(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+}
