@@ -1,0 +1,7 @@
+import type { Haptics } from '../../src/adapters/types';
+import { logFakeCall } from './log';
+
+export const fakeHaptics: Haptics = {
+  playTap: () => logFakeCall('haptics.playTap'),
+  playAlert: () => logFakeCall('haptics.playAlert'),
+};
