@@ -15,7 +15,7 @@ import { createFakePushGateway } from '../fakes/pushGateway';
 import { createBrowserStorage } from '../fakes/storage';
 import { fakeSystemApps } from '../fakes/systemApps';
 import { registerDevApp } from '../registerDevApp';
-import type { PreviewSettings } from './previewSettings';
+import { storagePrefixes, type PreviewSettings } from './previewSettings';
 
 const {
   apiUrl = getDevApiUrl(window.location.hostname),
@@ -26,13 +26,13 @@ const {
 }: PreviewSettings = window.previewSettings ?? {};
 
 const center = createNotificationCenter();
-const systemStorage = createBrowserStorage('system/');
+const systemStorage = createBrowserStorage(storagePrefixes.system);
 
 registerDevApp(
   createDevConfig(apiUrl),
   {
-    storage: createBrowserStorage('storage/'),
-    secureStorage: createBrowserStorage('secureStorage/'),
+    storage: createBrowserStorage(storagePrefixes.storage),
+    secureStorage: createBrowserStorage(storagePrefixes.secureStorage),
     googleSignIn: createFakeGoogleSignIn(login),
     network: browserNetwork,
     push: createFakePushGateway(

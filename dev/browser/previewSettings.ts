@@ -1,5 +1,12 @@
 import type { FakePermissionSettings } from '../fakes/permission';
 
+/** The prefix of each store's keys in `localStorage`. */
+export const storagePrefixes = {
+  storage: 'storage/',
+  secureStorage: 'secureStorage/',
+  system: 'system/',
+};
+
 /** Playwright assigns these to `window.previewSettings` before the app loads. */
 export interface PreviewSettings {
   apiUrl?: string;

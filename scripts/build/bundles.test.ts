@@ -25,7 +25,8 @@ async function exportProject(projectDirectory: string, name: string) {
   const outputDirectory = path.join(buildDirectory, name);
   mkdirSync(buildDirectory, { recursive: true });
   await runExpo(
-    ['export', projectDirectory, '--source-maps', '--output-dir', outputDirectory],
+    projectDirectory,
+    ['export', '--output-dir', outputDirectory, '--source-maps'],
     // Metro caches inlined settings in TMPDIR. A real release must not get the placeholders.
     { ...releaseEnvironment, TMPDIR: buildDirectory },
   );
@@ -84,7 +85,7 @@ for (const platform of ['ios', 'android'] as const) {
 
 await test('a production export fails without the API URL', async () => {
   await assert.rejects(
-    runExpo(['export', '--output-dir', path.join(buildDirectory, 'unconfigured')], {
+    runExpo('.', ['export', '--output-dir', path.join(buildDirectory, 'unconfigured')], {
       ...releaseEnvironment,
       EXPO_PUBLIC_API_URL: '',
     }),

@@ -15,7 +15,7 @@ interface IntrospectedConfig {
   };
 }
 
-const output = await runExpo(['config', '--type', 'introspect', '--json'], releaseEnvironment);
+const output = await runExpo('.', ['config', '--type', 'introspect', '--json'], releaseEnvironment);
 const { ios, android } = (JSON.parse(output) as IntrospectedConfig)._internal.modResults;
 const { infoPlist } = ios;
 const { manifest } = android.manifest;

@@ -26,8 +26,13 @@ export async function runCommand(
   return stdout;
 }
 
-export function runExpo(args: string[], env: Environment = {}): Promise<string> {
+export function runExpo(
+  projectDirectory: string,
+  args: string[],
+  env: Environment = {},
+): Promise<string> {
   return runCommand(process.execPath, [expoCliPath, ...args], {
+    cwd: path.join(repositoryRoot, projectDirectory),
     env: { ...expoEnvironment, ...env },
   });
 }
