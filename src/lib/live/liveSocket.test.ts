@@ -45,7 +45,7 @@ beforeEach(() => {
   serverTime = new ServerTime(createMemoryStorage());
   liveSocket = new LiveSocket({
     apiUrl: 'https://klover.test',
-    token: 'session-token',
+    getToken: () => 'session-token',
     serverTime,
     onEvent,
     onOpen,

@@ -15,7 +15,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 export interface LiveSocketOptions {
   /** The server's HTTP or HTTPS origin. */
   apiUrl: string;
-  token: string;
+  getToken: () => string;
   serverTime: ServerTime;
   onEvent: (event: SocketEvent) => void;
   /** Called once per connection, before its first event. Earlier events may have been missed. */
@@ -59,9 +59,9 @@ export class LiveSocket {
   }
 
   private connect(): void {
-    const { apiUrl, token, serverTime, onEvent, onOpen, onUnauthorized } = this.options;
+    const { apiUrl, getToken, serverTime, onEvent, onOpen, onUnauthorized } = this.options;
     const url = `${apiUrl.replace(/^http/, 'ws')}/live`;
-    const socket = new WebSocket(url, ['klover.v1', `bearer.${token}`]);
+    const socket = new WebSocket(url, ['klover.v1', `bearer.${getToken()}`]);
     const createdAt = Date.now();
     let openedAt = createdAt;
 
