@@ -1,5 +1,20 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
-  jest.requireActual('react-native-worklets/lib/module/mock'),
+  jest.requireActual<object>('react-native-worklets/lib/module/mock'),
 );
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// An icon is a hidden glyph, which Testing Library would count as part of a control's name.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// Hermes lacks these, so the tests must not have them either.
+Reflect.deleteProperty(Intl, 'PluralRules');
+Reflect.deleteProperty(Intl, 'RelativeTimeFormat');

@@ -26,7 +26,7 @@ export class ApiError extends Error {
 
   /** True when the same request may succeed later. */
   get isTransient(): boolean {
-    return this.status === null || this.status === 429 || this.status >= 500;
+    return this.status === null || this.status === 408 || this.status === 429 || this.status >= 500;
   }
 }
 

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Shown in place of the `icon` tile. */
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} />)}
+      <View style={styles.text}>
+        <Text weight="semibold" color={isDestructive ? 'error' : 'textPrimary'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textTertiary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...accessibilityProps} pressedScale={0.98} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  unknown: 'Noe gikk galt. Prøv igjen.',
+  noConnection: 'Du må være på nett for å gjøre dette. Sjekk tilkoblingen og prøv igjen.',
+  storageFailed: 'Telefonen fikk ikke lagret det. Frigjør litt plass og prøv igjen.',
+  codes: {
+    malformed_request: 'Det fungerte ikke. Oppdater appen og prøv igjen.',
+    unauthorized: 'Vi fikk ikke bekreftet hvem du er. Logg inn på nytt.',
+    membership_paused: 'Medlemskapet er satt på pause',
+    rankings_not_published: 'Denne klubben publiserer ikke sammenlagtlister',
+    not_found: 'Dette er ikke tilgjengelig lenger.',
+    invalid_invite_code: 'Koden passer ikke til noen klubb.',
+    request_timeout: 'Tilkoblingen er for treg akkurat nå. Prøv igjen.',
+    already_member: 'Du er allerede medlem av denne klubben.',
+    duplicate_application: 'Du har allerede søkt hos denne klubben.',
+    application_decided: 'Klubben har allerede svart på søknaden.',
+    attendance_closed: 'Det er for sent å endre om du kommer.',
+    thread_muted: 'Meldinger fra denne klubben er slått av.',
+    poll_has_votes: 'Avstemningen har allerede stemmer.',
+    id_conflict: 'Det kunne ikke lagres. Slett det og skriv det på nytt.',
+    poll_closed: 'Avstemningen er avsluttet',
+    payload_too_large: 'Det er for langt til å sendes.',
+    unsupported_media_type: 'Denne typen innhold støttes ikke.',
+    validation_failed: 'Noe av det du skrev, ble ikke godtatt. Se over det og prøv igjen.',
+    under_age: 'Du må være 18 år eller eldre for å bruke Kløver.',
+    birth_date_required: 'Du har ingen konto ennå. Oppgi fødselsdato for å opprette en.',
+    too_many_attempts: 'For mange feil koder. Vent litt før du prøver igjen.',
+    rate_limited: 'Det ble mye på en gang. Vent litt og prøv igjen.',
+    internal_error: 'Noe gikk galt hos oss. Prøv igjen.',
+    unavailable: 'Kløver er utilgjengelig akkurat nå. Prøv igjen om litt.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { playerCode as english } from '../en/playerCode';
+
+export const playerCode: typeof english = {};

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Schedule: undefined;
+  Live: { tournamentId: string } | undefined;
+  News: undefined;
+  Messages: undefined;
+  Me: undefined;
+};
+
+export type StackParamList = {
+  Welcome: { errorCode: 'birth_date_required' | 'under_age' } | undefined;
+  SignIn: { birthDate?: string; isExpired?: boolean } | undefined;
+  Home: NavigatorScreenParams<TabParamList> | undefined;
+  JoinClub: { code?: string; isOnboarding?: boolean } | undefined;
+  ClubFinder: undefined;
+  TournamentDetail: { clubId: string; tournamentId: string };
+  CashNightDetail: { clubId: string; cashNightId: string };
+  PlayerCode: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+// React Navigation reads this interface to type `useNavigation`.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+
+import { useSelectedMembership } from '../lib/queries/memberships';
+import { usePrefetchClubContent } from '../lib/queries/prefetch';
+import { useLocalState } from '../lib/session/sessionContext';
+import { ClubFinderScreen } from '../screens/clubs/ClubFinderScreen';
+import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
+import { PlayerCodeScreen } from '../screens/me/PlayerCodeScreen';
+import { CashNightDetailScreen } from '../screens/schedule/CashNightDetailScreen';
+import { TournamentDetailScreen } from '../screens/schedule/TournamentDetailScreen';
+import { ThemeProvider } from '../theme';
+import { HomeTabs } from './HomeTabs';
+import { Stack, STACK_OPTIONS, useNavigationTheme } from './stack';
+
+const JOIN_STEP_STATE = {
+  routes: [{ name: 'Home' }, { name: 'JoinClub', params: { isOnboarding: true } }],
+};
+
+export function MemberStack() {
+  const membership = useSelectedMembership();
+  const isJoinStepPending = useLocalState((state) => state.isJoinStepPending) && !membership;
+  const navigationTheme = useNavigationTheme();
+  usePrefetchClubContent();
+
+  return (
+    <ThemeProvider brandColor={membership?.club.brandColor ?? null}>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={isJoinStepPending ? JOIN_STEP_STATE : undefined}
+      >
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="JoinClub" component={JoinClubScreen} />
+          <Stack.Screen name="ClubFinder" component={ClubFinderScreen} />
+          <Stack.Screen name="TournamentDetail" component={TournamentDetailScreen} />
+          <Stack.Screen name="CashNightDetail" component={CashNightDetailScreen} />
+          <Stack.Screen name="PlayerCode" component={PlayerCodeScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClubHeader } from '../../components/ClubHeader';
+import { Screen } from '../../components/Screen';
+
+export function MeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ClubHeader title={t('common.tabs.Me')} />
+    </Screen>
+  );
+}

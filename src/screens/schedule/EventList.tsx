@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '../../components/PagedList';
+import { QueryContent } from '../../components/QueryContent';
+import { RunningTournamentCard } from '../../components/RunningTournamentCard';
+import { Button, SectionLabel, StateMessage } from '../../components/ui';
+import { useFormatters } from '../../i18n/format';
+import type { EventType } from '../../lib/api/types';
+import { getItems } from '../../lib/queries/pagination';
+import { useEventList } from '../../lib/queries/schedule';
+import { useSession } from '../../lib/session/sessionContext';
+import { EarlierToggle } from './EarlierToggle';
+import { EventRow } from './EventRow';
+import { buildScheduleItems, type ScheduleItem } from './scheduleItems';
+
+interface Props {
+  clubId: string;
+  eventType: EventType;
+  onShowOtherType(): void;
+}
+
+export function EventList({ clubId, eventType, onShowOtherType }: Props) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const navigation = useNavigation();
+  const { serverTime } = useSession();
+  const upcomingQuery = useEventList(clubId, eventType, 'upcoming');
+  const pastQuery = useEventList(clubId, eventType, 'past');
+  const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
+
+  const items = buildScheduleItems(
+    {
+      upcoming: getItems(upcomingQuery.data),
+      isUpcomingComplete: !upcomingQuery.hasNextPage,
+      past: getItems(pastQuery.data),
+      pastCount: pastQuery.data?.pages[0]?.totalCount ?? 0,
+      isEarlierExpanded,
+      now: serverTime.now(),
+    },
+    t,
+    formatters,
+  );
+  const pagination = isEarlierExpanded && !upcomingQuery.hasNextPage ? pastQuery : upcomingQuery;
+
+  function renderItem({ item }: { item: ScheduleItem }) {
+    switch (item.type) {
+      case 'runningTournament': {
+        const params = { tournamentId: item.tournament.id };
+        return (
+          <RunningTournamentCard
+            tournament={item.tournament}
+            onPress={() => navigation.navigate('Home', { screen: 'Live', params })}
+          />
+        );
+      }
+      case 'section':
+        return <SectionLabel label={item.label} />;
+      case 'event':
+        return <EventRow event={item.event} />;
+      case 'empty':
+        return (
+          <StateMessage
+            icon="calendar-outline"
+            title={t(`schedule.emptyTitle.${eventType}`)}
+            message={t('schedule.emptyMessage')}
+          >
+            <Button
+              label={t(`schedule.showOther.${eventType}`)}
+              variant="secondary"
+              onPress={onShowOtherType}
+            />
+          </StateMessage>
+        );
+      case 'earlier':
+        return (
+          <EarlierToggle
+            count={item.count}
+            isExpanded={isEarlierExpanded}
+            onChange={setIsEarlierExpanded}
+          />
+        );
+    }
+  }
+
+  return (
+    <QueryContent query={upcomingQuery}>
+      {() => (
+        <PagedList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          renderItem={renderItem}
+          pagination={pagination}
+          onRefresh={() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()])}
+        />
+      )}
+    </QueryContent>
+  );
+}
