@@ -26,7 +26,7 @@ interface Props<Type extends EventType> {
 /** What both detail screens share: access, loading states, the header and the attendance bar. */
 export function EventDetailLayout<Type extends EventType>(props: Props<Type>) {
   const { t } = useTranslation();
-  const { clubId, eventType } = props.reference;
+  const { clubId, eventType }: EventReference = props.reference;
   const title = t(`schedule.eventTitles.${eventType}`);
   return (
     <Screen>
