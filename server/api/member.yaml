@@ -1193,7 +1193,7 @@ components:
         serverTime: { type: string, format: date-time }
     HeartbeatEvent:
       type: object
-      description: Sent first on a new socket, and then every 10 seconds.
+      description: Ends the opening events of a new socket, and then comes every 10 seconds.
       required: [type, data, serverTime]
       properties:
         type: { type: string, enum: [heartbeat] }

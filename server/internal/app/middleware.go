@@ -1,0 +1,96 @@
+package app
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/http"
+	"runtime/debug"
+	"strings"
+	"time"
+
+	"github.com/felixge/httpsnoop"
+
+	"klover/server/internal/auth"
+	"klover/server/internal/problem"
+)
+
+const (
+	requestIDHeader = "X-Request-Id"
+	requestTimeout  = 45 * time.Second
+)
+
+// handleErrors adapts a handler that returns its error.
+func (a *App) handleErrors(handle func(http.ResponseWriter, *http.Request) error) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if err := handle(w, r); err != nil {
+			a.writeError(w, r, err)
+		}
+	})
+}
+
+// logRequests logs the route's pattern and not the path, which can hold a player code.
+func (a *App) logRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		requestID := rand.Text()
+		w.Header().Set(requestIDHeader, requestID)
+		w.Header().Set("Cache-Control", "no-store")
+		w.Header().Set("X-Content-Type-Options", "nosniff")
+		response := httpsnoop.CaptureMetrics(next, w, r)
+		a.logger.InfoContext(r.Context(), "request",
+			"request_id", requestID, "route", r.Pattern, "status", response.Code, "duration", response.Duration)
+	})
+}
+
+func (a *App) recoverPanics(next http.Handler) http.Handler {
+	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) (err error) {
+		defer func() {
+			if recovered := recover(); recovered != nil {
+				err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+			}
+		}()
+		next.ServeHTTP(w, r)
+		return nil
+	})
+}
+
+// limitDuration keeps requests from piling up behind a database that does not answer.
+func limitDuration(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)
+		defer cancel()
+		next.ServeHTTP(w, r.WithContext(ctx))
+	})
+}
+
+func (a *App) requireSession(next http.Handler) http.Handler {
+	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
+		session, err := a.sessions.ParseToken(getBearerToken(r))
+		if err != nil {
+			return err
+		}
+		if err := a.sessions.CheckSession(r.Context(), session); err != nil {
+			return err
+		}
+		next.ServeHTTP(w, r.WithContext(auth.WithSession(r.Context(), session)))
+		return nil
+	})
+}
+
+func (a *App) requireAPIKey(next http.Handler) http.Handler {
+	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
+		if !auth.APIKeys(a.config.PlatformAPIKeys).Contains(getBearerToken(r)) {
+			return problem.ErrUnauthorized
+		}
+		next.ServeHTTP(w, r)
+		return nil
+	})
+}
+
+func getBearerToken(r *http.Request) string {
+	scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return ""
+	}
+	return strings.TrimSpace(token)
+}

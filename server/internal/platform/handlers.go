@@ -1,0 +1,17 @@
+// Package platform implements the platform API, in one file per resource. A handler publishes after
+// the commit even when nothing changed, so the platform's retry repairs a lost event.
+package platform
+
+import (
+	"klover/server/api/platformapi"
+	"klover/server/internal/live"
+	"klover/server/internal/store"
+)
+
+// Handlers implements platformapi.StrictServerInterface.
+type Handlers struct {
+	platformapi.StrictServerInterface
+
+	Store     *store.Store
+	Publisher *live.Publisher
+}

@@ -1,0 +1,2 @@
+-- +goose Up
+ALTER TABLE clubs ADD FOREIGN KEY (logo_file_id) REFERENCES files (id);
