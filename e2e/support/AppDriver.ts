@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { storagePrefixes, type PreviewSettings } from '../../dev/browser/previewSettings.ts';
@@ -6,6 +6,7 @@ import { fakeLogPrefix } from '../../dev/fakes/log.ts';
 import type { KeyValueStorage } from '../../src/adapters/types.ts';
 import { createI18n } from '../../src/i18n/createI18n.ts';
 import { resolveLanguage } from '../../src/i18n/language.ts';
+import { CACHE_STORAGE_KEY } from '../../src/lib/queries/persistence.ts';
 import { writeCredentials } from '../../src/lib/session/credentials.ts';
 import { startSession } from './accounts.ts';
 import { apiUrl, appUrl } from './addresses.ts';
@@ -67,6 +68,12 @@ export class AppDriver {
     await this.page.goto(appUrl);
   }
 
+  /** The query cache is stored with a delay. Call this before a restart that depends on it. */
+  async waitUntilCached(text: string): Promise<void> {
+    const storage = this.createStorage(storagePrefixes.storage);
+    await expect.poll(async () => (await storage.getItem(CACHE_STORAGE_KEY)) ?? '').toContain(text);
+  }
+
   /** Matches visible text only: the screens below the top one stay in the document. */
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
@@ -75,6 +82,10 @@ export class AppDriver {
   /** Matches a button whose accessible name contains `name`. */
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name });
+  }
+
+  getField(name: string): Locator {
+    return this.page.getByRole('textbox', { name });
   }
 
   getTab(name: string): Locator {

@@ -22,11 +22,16 @@ export function startSession(login: string) {
   return readBody(createApiClient<paths>(apiUrl).POST('/auth/google', { body }));
 }
 
-/** Creates a profile without a club. `api` calls the member API in a session of its own. */
+/** Returns a client for the member API, in a new session for `login`. */
+export async function createMemberApi(login: string) {
+  const { token } = await startSession(login);
+  return createApiClient<paths>(apiUrl, token);
+}
+
+/** Creates a profile without a club. */
 export async function createAccount(displayName = 'Kari Nordmann') {
   const login = createLogin();
-  const { token } = await startSession(login);
-  const api = createApiClient<paths>(apiUrl, token);
+  const api = await createMemberApi(login);
   const profile = await readBody(api.PATCH('/me', { body: { displayName } }));
   return { login, api, profile };
 }

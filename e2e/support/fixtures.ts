@@ -26,6 +26,7 @@ export const test = baseTest.extend<Fixtures>({
   },
   t: ({ app }, provide) => provide(app.t),
   network: async ({ page }, provide) => provide(await Network.install(page)),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
   club: async ({}, provide) => provide(await createClub()),
   member: async ({ club }, provide) => provide(await createMember(club)),
 });
