@@ -69,6 +69,7 @@ function SheetPanel({
   const dragOffset = useSharedValue(0);
 
   const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
     onUpdate: (event) => {
       'worklet';
       dragOffset.set(Math.max(0, event.translationY));

@@ -1,3 +1,5 @@
+import type { Problem } from '../../lib/api/types';
+
 export const errors = {
   unknown: 'Something went wrong. Please try again.',
   noConnection: 'You need a connection for this. Check your network and try again.',
@@ -27,5 +29,5 @@ export const errors = {
     rate_limited: 'That was a lot at once. Wait a moment and try again.',
     internal_error: 'Something went wrong on our side. Please try again.',
     unavailable: 'Kløver is unavailable right now. Please try again shortly.',
-  },
+  } satisfies Record<Problem['code'], string>,
 };
