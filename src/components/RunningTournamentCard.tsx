@@ -1,16 +1,104 @@
-import type { Tournament } from '../lib/api/types';
-import { Card, Text } from './ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function RunningTournamentCard({
-  tournament,
-  onPress,
-}: {
+import type { Tournament } from '../lib/api/types';
+import { findPlayingLevel, type ClockPosition } from '../lib/live/clock';
+import { createStyles, radii, shadows, spacing } from '../theme';
+import { Countdown } from './Countdown';
+import { Icon, Text, Touchable, type IconName } from './ui';
+import { useClockPosition, useIsClockConnected } from './useClockPosition';
+import { useLevelText } from './useLevelText';
+
+const COUNTDOWN_MAX_WIDTH = 104;
+
+const STATUS_ICONS = {
+  liveNow: 'ellipse',
+  paused: 'pause',
+  reconnecting: 'sync',
+  estimated: 'sync',
+} as const satisfies Record<string, IconName>;
+
+function getStatus(
+  position: ClockPosition | null,
+  isConnected: boolean,
+): keyof typeof STATUS_ICONS {
+  if (!isConnected) return position?.isProjected ? 'estimated' : 'reconnecting';
+  return position?.isPaused ? 'paused' : 'liveNow';
+}
+
+interface Props {
   tournament: Tournament;
   onPress: () => void;
-}) {
+}
+
+/** A running or paused tournament with its ticking clock. */
+export function RunningTournamentCard({ tournament, onPress }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatName, formatBlindsAndAnte } = useLevelText(tournament);
+  const position = useClockPosition(tournament, 'level');
+  const status = getStatus(position, useIsClockConnected());
+
+  const overline = [t(`live.statuses.${status}`), position && formatName(position.level)]
+    .filter(Boolean)
+    .join(' · ');
+
+  function getDetail(): string {
+    if (!position) return t('live.waitingTitle');
+    const playingLevel = findPlayingLevel(tournament.levels ?? [], position.level);
+    if (!playingLevel) return tournament.structureName;
+    const blinds = formatBlindsAndAnte(playingLevel);
+    return playingLevel === position.level ? blinds : t('live.next', { level: blinds });
+  }
+  const detail = getDetail();
+
   return (
-    <Card onPress={onPress}>
-      <Text variant="cardTitle">{tournament.title}</Text>
-    </Card>
+    <Touchable
+      aria-label={[tournament.title, overline, detail].join(', ')}
+      accessibilityHint={t('live.openHint')}
+      pressedScale={0.98}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.statusRow}>
+        <Icon name={STATUS_ICONS[status]} size={status === 'liveNow' ? 9 : 12} color="highlight" />
+        <Text variant="overline" color="highlight" style={styles.shrinking}>
+          {overline}
+        </Text>
+      </View>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Text variant="cardTitle" color="onGradient" numberOfLines={2}>
+            {tournament.title}
+          </Text>
+          <Text variant="caption" color="onGradientSecondary">
+            {detail}
+          </Text>
+        </View>
+        {position && (
+          <Countdown
+            tournament={tournament}
+            endIndex={position.level.index + 1}
+            fontSize={34}
+            maxWidth={COUNTDOWN_MAX_WIDTH}
+            weight="bold"
+          />
+        )}
+      </View>
+    </Touchable>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.liveCard,
+    boxShadow: shadows.card,
+  },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs },
+}));

@@ -17,6 +17,7 @@ export type StackParamList = {
   ClubFinder: undefined;
   TournamentDetail: { clubId: string; tournamentId: string };
   CashNightDetail: { clubId: string; cashNightId: string };
+  FullScreenClock: { clubId: string; tournamentId: string };
   PlayerCode: undefined;
 };
 

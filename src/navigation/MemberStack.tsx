@@ -5,6 +5,8 @@ import { usePrefetchClubContent } from '../lib/queries/prefetch';
 import { useLocalState } from '../lib/session/sessionContext';
 import { ClubFinderScreen } from '../screens/clubs/ClubFinderScreen';
 import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
+import { BreakAlertScheduler } from '../screens/live/BreakAlertScheduler';
+import { FullScreenClockScreen } from '../screens/live/FullScreenClockScreen';
 import { PlayerCodeScreen } from '../screens/me/PlayerCodeScreen';
 import { CashNightDetailScreen } from '../screens/schedule/CashNightDetailScreen';
 import { TournamentDetailScreen } from '../screens/schedule/TournamentDetailScreen';
@@ -34,9 +36,15 @@ export function MemberStack() {
           <Stack.Screen name="ClubFinder" component={ClubFinderScreen} />
           <Stack.Screen name="TournamentDetail" component={TournamentDetailScreen} />
           <Stack.Screen name="CashNightDetail" component={CashNightDetailScreen} />
+          <Stack.Screen
+            name="FullScreenClock"
+            component={FullScreenClockScreen}
+            options={{ animation: 'fade', autoHideHomeIndicator: true }}
+          />
           <Stack.Screen name="PlayerCode" component={PlayerCodeScreen} />
         </Stack.Navigator>
       </NavigationContainer>
+      <BreakAlertScheduler />
     </ThemeProvider>
   );
 }

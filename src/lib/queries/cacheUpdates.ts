@@ -3,12 +3,19 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ConfirmedWrite } from '../api/sendWrite';
 import type { SocketEvent } from '../api/types';
 import type { Write } from '../write-queue/types';
+import { storeClock, storeLevels } from './clock';
 import { refreshQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { updateCachedEvent } from './schedule';
 
 export function applySocketEvent(queryClient: QueryClient, event: SocketEvent): void {
   switch (event.type) {
+    case 'clock':
+      storeClock(queryClient, event.data);
+      break;
+    case 'levels':
+      storeLevels(queryClient, event.data.tournamentId, event.data.levels);
+      break;
     case 'invalidate': {
       const { clubId, resource } = event.data;
       const queryKey = resource === 'membership' ? queryKeys.me : queryKeys.club(clubId, resource);

@@ -8,6 +8,7 @@ import {
 import type { ApiClient } from '../api/client';
 import type { CashNight, EventType, Page, Period, Tournament } from '../api/types';
 import { useSession } from '../session/sessionContext';
+import { keepNewerClocks } from './clock';
 import { cursorPagination, getItems, mapItems } from './pagination';
 import { queryKeys } from './queryKeys';
 import type { QueryState } from './queryState';
@@ -49,6 +50,7 @@ export function getEventListOptions<Type extends EventType>(
   return {
     ...cursorPagination,
     queryKey: getEventListKey(clubId, eventType, period),
+    structuralSharing: eventType === 'tournament' && period === 'upcoming' ? keepNewerClocks : true,
     queryFn: ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
       api.get(EVENT_PATHS[eventType].list, {
         id: clubId,

@@ -9,7 +9,8 @@ export interface LocalState {
   isJoinStepPending: boolean;
   /** Unsent text, by thread ID. */
   drafts: Record<string, string>;
-  isBreakAlertEnabled: boolean;
+  /** The tournament whose breaks the member wants alerts for. */
+  breakAlert: { clubId: string; tournamentId: string } | null;
   hasSeenPushPrompt: boolean;
 }
 
@@ -21,7 +22,7 @@ export function createLocalStateStore(storage: KeyValueStorage, profileId: strin
     selectedClubId: null,
     isJoinStepPending: false,
     drafts: {},
-    isBreakAlertEnabled: false,
+    breakAlert: null,
     hasSeenPushPrompt: false,
   });
 }

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
+import { useClockPosition } from '../../components/useClockPosition';
+import { useLevelText } from '../../components/useLevelText';
 import { useFormatters } from '../../i18n/format';
 import type { Level, Tournament } from '../../lib/api/types';
 import { estimateLevelStartTimes, getLevelNumber } from '../../lib/live/clock';
 import { spacing } from '../../theme';
 import { StatusChip } from './StatusChip';
 import { BreakRow, HeadingRow, LevelRow } from './StructureRows';
-import { useCurrentPosition } from './useCurrentPosition';
 
 /** The screen width that the margins and the fixed columns take, and that of one digit. */
 const FIXED_WIDTH = 205;
@@ -18,12 +19,11 @@ export function StructureTable({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { formatNumber, formatTime } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
-  const position = useCurrentPosition(tournament);
+  const { formatBlinds } = useLevelText(tournament);
+  const position = useClockPosition(tournament, 'level');
   const levels = tournament.levels ?? [];
   const startTimes = estimateLevelStartTimes(tournament.startsAt, levels, position);
 
-  const formatBlinds = (level: Level) =>
-    `${formatNumber(level.smallBlind ?? 0)} / ${formatNumber(level.bigBlind ?? 0)}`;
   const formatAnte = (level: Level) => (level.ante ? formatNumber(level.ante) : null);
 
   const maxCharacterCount = Math.max(

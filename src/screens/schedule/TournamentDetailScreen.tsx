@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '../../components/ui';
+import { useClockPosition } from '../../components/useClockPosition';
 import { useFormatters } from '../../i18n/format';
 import type { Tournament } from '../../lib/api/types';
 import { estimateLateRegistrationEnd } from '../../lib/live/clock';
@@ -8,7 +9,6 @@ import type { ScreenProps } from '../../lib/routes';
 import { DescriptionCard } from './DescriptionCard';
 import { EventDetailLayout } from './EventDetailLayout';
 import { StructureTable } from './StructureTable';
-import { useCurrentPosition } from './useCurrentPosition';
 import { VenueActions } from './VenueActions';
 
 export function TournamentDetailScreen({ route }: ScreenProps<'TournamentDetail'>) {
@@ -35,7 +35,7 @@ function TournamentStats({ tournament }: { tournament: Tournament }) {
   const lateEntryEnd = estimateLateRegistrationEnd(
     tournament,
     levels ?? [],
-    useCurrentPosition(tournament),
+    useClockPosition(tournament, 'level'),
   );
   const isOver = status === 'finished' || status === 'cancelled';
 

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Countdown } from '../../components/Countdown';
+import { Text } from '../../components/ui';
+import { useIsClockConnected } from '../../components/useClockPosition';
+import { useFormatters } from '../../i18n/format';
+import { getClockColor } from './clockColor';
+import { ClockRing } from './ClockRing';
+import { ReconnectingBadge } from './ReconnectingBadge';
+import type { ClockProps } from './types';
+import { useLevelLabel } from './useLevelLabel';
+
+/** Sizes of the ring's content, relative to its diameter. */
+const COUNTDOWN_FONT_RATIO = 0.27;
+const COUNTDOWN_WIDTH_RATIO = 0.8;
+const LABEL_WIDTH_RATIO = 0.62;
+
+/** The ring has a fixed size, so the text inside it grows less than other text. */
+const MAX_FONT_SCALE = 1.2;
+
+/** The ring, with the level's name and the countdown inside it. */
+export function ClockDial({ tournament, position, size }: ClockProps & { size: number }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isConnected = useIsClockConnected();
+  const levelLabel = useLevelLabel({ tournament, position });
+
+  return (
+    <View style={[styles.dial, { width: size, height: size }]}>
+      <ClockRing tournament={tournament} size={size} />
+      <View style={[styles.above, { width: size * LABEL_WIDTH_RATIO }]}>
+        <Text
+          variant="overline"
+          color={getClockColor(position)}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.levelLabel}
+        >
+          {levelLabel}
+        </Text>
+      </View>
+      <Countdown
+        tournament={tournament}
+        endIndex={position.level.index + 1}
+        fontSize={size * COUNTDOWN_FONT_RATIO}
+        maxWidth={size * COUNTDOWN_WIDTH_RATIO}
+      />
+      <View style={styles.below}>
+        {isConnected ? (
+          <Text color="onGradientSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('live.duration', { minutes: formatNumber(position.level.durationSec / 60) })}
+          </Text>
+        ) : (
+          <ReconnectingBadge />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { alignSelf: 'center', alignItems: 'center' },
+  above: { flex: 1, justifyContent: 'flex-end' },
+  levelLabel: { fontSize: 13, lineHeight: 17 },
+  below: { flex: 1 },
+});

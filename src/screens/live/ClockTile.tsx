@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FittedText, type FittedTextStyle } from '../../components/FittedText';
+import { Text } from '../../components/ui';
+import { createStyles, radii, spacing } from '../../theme';
+
+const PADDING = 14;
+
+export interface TileSize {
+  minWidth: number;
+  maxWidth: number;
+}
+
+interface Props {
+  size: TileSize;
+  label: string;
+  /** A function renders a value that changes by itself. */
+  value: string | ((textStyle: FittedTextStyle) => ReactNode);
+  detail?: string | null;
+}
+
+export function ClockTile({ size, label, value, detail }: Props) {
+  const styles = useStyles();
+  const textStyle = {
+    fontSize: 19,
+    maxWidth: size.maxWidth - 2 * PADDING,
+    weight: 'bold',
+  } as const;
+  return (
+    <View accessible style={[styles.tile, size]}>
+      <Text variant="footnote" color="onGradientSecondary">
+        {label}
+      </Text>
+      {typeof value === 'string' ? (
+        <FittedText {...textStyle}>{value}</FittedText>
+      ) : (
+        value(textStyle)
+      )}
+      {detail && (
+        <Text variant="footnote" color="onGradientSecondary">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    gap: spacing.xxs,
+    paddingHorizontal: PADDING,
+    paddingVertical: 10,
+    borderRadius: radii.button,
+    backgroundColor: colors.gradientOverlay,
+  },
+}));
