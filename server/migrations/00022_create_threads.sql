@@ -6,6 +6,7 @@ CREATE TABLE threads (
   club_id CHAR(36) NOT NULL,
   reported BOOLEAN NOT NULL DEFAULT FALSE,
   last_activity_at DATETIME(3) NOT NULL,
+  last_message_id CHAR(36) NULL,
   UNIQUE KEY by_membership (membership_id),
   KEY by_club (club_id, last_activity_at, id),
   FOREIGN KEY (membership_id) REFERENCES memberships (id) ON DELETE CASCADE,

@@ -8,6 +8,7 @@ CREATE TABLE jobs (
   target_id CHAR(36) NULL,
   run_at DATETIME(3) NOT NULL,
   last_device_id BIGINT NOT NULL DEFAULT 0,
+  failure_count INT NOT NULL DEFAULT 0,
   created_at DATETIME(3) NOT NULL,
   KEY by_run_at (run_at),
   KEY by_club (club_id, run_at)

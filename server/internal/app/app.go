@@ -17,14 +17,19 @@ import (
 
 	"klover/server/internal/auth"
 	"klover/server/internal/database"
+	"klover/server/internal/files"
+	"klover/server/internal/jobs"
 	"klover/server/internal/live"
+	"klover/server/internal/mail"
 	"klover/server/internal/member"
 	"klover/server/internal/platform"
+	"klover/server/internal/push"
 	"klover/server/internal/store"
 )
 
 const (
 	defaultHeartbeatInterval = 10 * time.Second
+	defaultJobSweepInterval  = time.Second
 	defaultReadHeaderTimeout = 5 * time.Second
 	defaultReadTimeout       = 30 * time.Second
 	writeTimeout             = time.Minute
@@ -33,14 +38,17 @@ const (
 	maxHeaderBytes           = 16 << 10
 )
 
-// Config holds the settings of an App. A zero duration selects the default.
+// Config holds the settings of an App. A zero number or duration selects the default.
 type Config struct {
 	DatabaseURL     string
 	RedisURL        string
 	SessionSecret   string
 	PlatformAPIKeys []string
 
+	// RequestBurst is how many requests one profile may send at once.
+	RequestBurst      int
 	HeartbeatInterval time.Duration
+	JobSweepInterval  time.Duration
 	ReadHeaderTimeout time.Duration
 	ReadTimeout       time.Duration
 }
@@ -48,20 +56,26 @@ type Config struct {
 // Adapters are the parts that an entry point chooses. All are required.
 type Adapters struct {
 	IDTokenVerifier auth.IDTokenVerifier
+	Files           files.Store
+	PushSender      push.Sender
+	Mailer          mail.Mailer
 	Now             func() time.Time
 	Logger          *slog.Logger
 }
 
 // App is one server instance.
 type App struct {
-	config   Config
-	logger   *slog.Logger
-	db       *sqlx.DB
-	redis    *redis.Client
-	sessions *auth.Sessions
-	hub      *live.Hub
-	member   *member.Handlers
-	platform *platform.Handlers
+	config      Config
+	logger      *slog.Logger
+	db          *sqlx.DB
+	redis       *redis.Client
+	sessions    *auth.Sessions
+	hub         *live.Hub
+	jobs        *jobs.Runner
+	metrics     *metrics
+	rateLimiter *rateLimiter
+	member      *member.Handlers
+	platform    *platform.Handlers
 }
 
 // New connects to MySQL and migrates the database, which must exist. The caller must call Close.
@@ -90,34 +104,49 @@ func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 	records := store.New(db, adapters.Now)
 	sessions := auth.NewSessions(records, config.SessionSecret, adapters.Now)
 	publisher := live.NewPublisher(redisClient, redisPrefix+"live", adapters.Logger)
+	hub := live.NewHub(live.HubOptions{
+		Store:             records,
+		Sessions:          sessions,
+		Redis:             redisClient,
+		Channel:           redisPrefix + "live",
+		HeartbeatInterval: cmp.Or(config.HeartbeatInterval, defaultHeartbeatInterval),
+		Now:               adapters.Now,
+		Logger:            adapters.Logger,
+	})
 	return &App{
 		config:   config,
 		logger:   adapters.Logger,
 		db:       db,
 		redis:    redisClient,
 		sessions: sessions,
-		hub: live.NewHub(live.HubOptions{
-			Store:             records,
-			Sessions:          sessions,
-			Redis:             redisClient,
-			Channel:           redisPrefix + "live",
-			HeartbeatInterval: cmp.Or(config.HeartbeatInterval, defaultHeartbeatInterval),
-			Now:               adapters.Now,
-			Logger:            adapters.Logger,
+		hub:      hub,
+		jobs: jobs.NewRunner(jobs.Options{
+			Store:         records,
+			Publisher:     publisher,
+			Files:         adapters.Files,
+			PushSender:    adapters.PushSender,
+			Mailer:        adapters.Mailer,
+			Redis:         redisClient,
+			Queue:         redisPrefix + "jobs",
+			SweepInterval: cmp.Or(config.JobSweepInterval, defaultJobSweepInterval),
+			Logger:        adapters.Logger,
 		}),
+		metrics:     newMetrics(db.DB, records, hub),
+		rateLimiter: newRateLimiter(cmp.Or(config.RequestBurst, defaultRequestBurst), adapters.Now),
 		member: &member.Handlers{
 			Store:           records,
+			Files:           adapters.Files,
 			Publisher:       publisher,
 			Sessions:        sessions,
 			IDTokenVerifier: adapters.IDTokenVerifier,
 			Now:             adapters.Now,
 		},
-		platform: &platform.Handlers{Store: records, Publisher: publisher},
+		platform: &platform.Handlers{Store: records, Files: adapters.Files, Publisher: publisher},
 	}, nil
 }
 
-// Run serves handler, which is Handler or wraps it, until ctx ends. It then finishes the requests in
-// flight and closes the sockets.
+// Run serves handler, which is Handler or wraps it, and runs the jobs until ctx ends. It then
+// finishes the requests and jobs in flight and closes the sockets.
 func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
 		Handler:           handler,
@@ -133,6 +162,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener, handler http.Handl
 		a.hub.Run(ctx)
 		return nil
 	})
+	group.Go(func() error { return a.jobs.Run(ctx) })
 	group.Go(func() error {
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)

@@ -8,7 +8,6 @@ import (
 	"io"
 	"math"
 	"net/http"
-	"os"
 	"strconv"
 
 	"klover/server/api/memberapi"
@@ -56,9 +55,6 @@ func toProblem(err error) *problem.Error {
 	if refusal, ok := errors.AsType[*problem.Error](err); ok {
 		return refusal
 	}
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return toRequestProblem(err)
-	}
 	if database.HasErrorNumber(err, database.ErrorMissingParentRow) {
 		// The record was deleted between the access check and the write.
 		return problem.ErrNotFound
@@ -70,12 +66,6 @@ func toProblem(err error) *problem.Error {
 }
 
 func toRequestProblem(err error) *problem.Error {
-	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return problem.ErrPayloadTooLarge.WithDetail("the body exceeds %d bytes", tooLarge.Limit)
-	}
-	if errors.Is(err, os.ErrDeadlineExceeded) {
-		return problem.ErrRequestTimeout
-	}
 	if errors.Is(err, http.ErrNotMultipart) {
 		return problem.ErrUnsupportedMediaType.WithDetail("Content-Type must be multipart/form-data")
 	}
@@ -88,7 +78,7 @@ func toRequestProblem(err error) *problem.Error {
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		return toTypeProblem(typeError)
 	}
-	return problem.ErrMalformedRequest.WithDetail("%v", err)
+	return problem.NewBodyError(err)
 }
 
 // toParameterProblem handles the error types that oapi-codegen declares once per API.

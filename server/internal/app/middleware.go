@@ -37,6 +37,7 @@ func (a *App) logRequests(next http.Handler) http.Handler {
 		w.Header().Set("Cache-Control", "no-store")
 		w.Header().Set("X-Content-Type-Options", "nosniff")
 		response := httpsnoop.CaptureMetrics(next, w, r)
+		a.metrics.observeRequest(r.Pattern, response.Code, response.Duration)
 		a.logger.InfoContext(r.Context(), "request",
 			"request_id", requestID, "route", r.Pattern, "status", response.Code, "duration", response.Duration)
 	})
@@ -70,6 +71,9 @@ func (a *App) requireSession(next http.Handler) http.Handler {
 			return err
 		}
 		if err := a.sessions.CheckSession(r.Context(), session); err != nil {
+			return err
+		}
+		if err := a.rateLimiter.admitRequest(session.ProfileID); err != nil {
 			return err
 		}
 		next.ServeHTTP(w, r.WithContext(auth.WithSession(r.Context(), session)))

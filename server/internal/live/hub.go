@@ -46,6 +46,9 @@ func NewHub(options HubOptions) *Hub { return &Hub{options: options, sockets: ne
 // IsSubscribed reports whether the hub is receiving events from Redis.
 func (h *Hub) IsSubscribed() bool { return h.sockets.acceptsSockets() }
 
+// CountSockets returns the number of open sockets.
+func (h *Hub) CountSockets() int { return h.sockets.countSockets() }
+
 // Run relays events and sends heartbeats until ctx ends. It returns once every socket is closed.
 func (h *Hub) Run(ctx context.Context) {
 	var heartbeats sync.WaitGroup

@@ -49,6 +49,15 @@ func (r *registry) acceptsSockets() bool {
 	return r.isOpen
 }
 
+func (r *registry) countSockets() (socketCount int) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	for _, sockets := range r.byProfile {
+		socketCount += len(sockets)
+	}
+	return socketCount
+}
+
 // closeAll disconnects every socket, and refuses new ones until the next call to open.
 func (r *registry) closeAll(closeCode int) {
 	r.mutex.Lock()

@@ -7,6 +7,7 @@ import (
 
 	"klover/server/api/memberapi"
 	"klover/server/internal/auth"
+	"klover/server/internal/files"
 	"klover/server/internal/live"
 	"klover/server/internal/store"
 )
@@ -16,6 +17,7 @@ type Handlers struct {
 	memberapi.StrictServerInterface
 
 	Store           *store.Store
+	Files           files.Store
 	Publisher       *live.Publisher
 	Sessions        *auth.Sessions
 	IDTokenVerifier auth.IDTokenVerifier

@@ -4,6 +4,7 @@ package platform
 
 import (
 	"klover/server/api/platformapi"
+	"klover/server/internal/files"
 	"klover/server/internal/live"
 	"klover/server/internal/store"
 )
@@ -13,5 +14,6 @@ type Handlers struct {
 	platformapi.StrictServerInterface
 
 	Store     *store.Store
+	Files     files.Store
 	Publisher *live.Publisher
 }

@@ -5,6 +5,7 @@ package servertest
 import (
 	"context"
 	"log/slog"
+	"math"
 	"net"
 	"net/http"
 	"strings"
@@ -18,6 +19,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"klover/server/internal/app"
+	"klover/server/internal/files"
 	"klover/server/internal/problem"
 )
 
@@ -57,6 +59,10 @@ type Server struct {
 	// DB is a separate connection to the server's database, for what no API shows.
 	DB    *sqlx.DB
 	Clock *Clock
+	// Files, Pushes and Mails are this instance's default adapters.
+	Files  files.Store
+	Pushes *PushRecorder
+	Mails  *MailRecorder
 	// Platform calls the platform API with its key. Its paths omit the /platform prefix.
 	Platform *Client
 	// Stop shuts the server down and waits for it. It also runs when the test ends.
@@ -91,9 +97,19 @@ func startInstance(t testing.TB, databaseURL string, db *sqlx.DB, clock *Clock, 
 		PlatformAPIKeys: []string{PlatformAPIKey},
 		// A test that needs heartbeats shortens this.
 		HeartbeatInterval: time.Hour,
+		// WithJobs shortens this.
+		JobSweepInterval: math.MaxInt64,
+		// The rate limit refills by Clock, which stands still.
+		RequestBurst: math.MaxInt32,
 	}
+	fileStore, err := files.NewDiskStore(t.TempDir())
+	require.NoError(t, err)
+	pushes, mails := &PushRecorder{}, &MailRecorder{}
 	adapters := app.Adapters{
 		IDTokenVerifier: prefixVerifier{},
+		Files:           fileStore,
+		PushSender:      pushes,
+		Mailer:          mails,
 		Now:             clock.Now,
 		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
@@ -112,6 +128,9 @@ func startInstance(t testing.TB, databaseURL string, db *sqlx.DB, clock *Clock, 
 		Address:     listener.Addr().String(),
 		DB:          db,
 		Clock:       clock,
+		Files:       fileStore,
+		Pushes:      pushes,
+		Mails:       mails,
 		t:           t,
 		databaseURL: databaseURL,
 		httpClient:  &http.Client{Transport: &http.Transport{}, Timeout: Timeout},

@@ -50,6 +50,7 @@ type Job struct {
 	TargetID     *scalar.ID
 	RunAt        scalar.Time
 	LastDeviceID int64
+	FailureCount int
 }
 
 // insertJob adds a job that is due at once. It takes the transaction of the job's cause, so that

@@ -95,6 +95,15 @@ func selectRowsIn[T any](ctx context.Context, db sqlx.QueryerContext, query stri
 	return selectRows[T](ctx, db, expandedQuery, arguments...)
 }
 
+// hasChangedRows takes the results of ExecContext, and reports whether the statement changed a row.
+func hasChangedRows(result sql.Result, err error) (bool, error) {
+	if err != nil {
+		return false, err
+	}
+	rowCount, err := result.RowsAffected()
+	return rowCount > 0, err
+}
+
 // insertRows runs a named INSERT statement for rows, in batches.
 func insertRows[T any](ctx context.Context, tx *sqlx.Tx, statement string, rows []T) error {
 	for batch := range slices.Chunk(rows, insertBatchSize) {

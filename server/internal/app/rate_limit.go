@@ -1,0 +1,52 @@
+package app
+
+import (
+	"maps"
+	"sync"
+	"time"
+
+	"golang.org/x/time/rate"
+
+	"klover/server/internal/problem"
+	"klover/server/internal/scalar"
+)
+
+const (
+	requestsPerSecond   = 20
+	defaultRequestBurst = 200
+	evictionInterval    = time.Minute
+)
+
+// rateLimiter keeps a token bucket for each profile. The client's address plays no part, because a
+// whole venue shares one.
+type rateLimiter struct {
+	burst int
+	now   func() time.Time
+
+	mutex        sync.Mutex
+	buckets      map[scalar.ID]*rate.Limiter
+	nextEviction time.Time
+}
+
+func newRateLimiter(burst int, now func() time.Time) *rateLimiter {
+	return &rateLimiter{burst: burst, now: now, buckets: map[scalar.ID]*rate.Limiter{}}
+}
+
+// admitRequest counts one request, or returns problem.ErrRateLimited.
+func (l *rateLimiter) admitRequest(profileID scalar.ID) error {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	now := l.now()
+	if now.After(l.nextEviction) {
+		// A full bucket behaves like a new one.
+		maps.DeleteFunc(l.buckets, func(_ scalar.ID, bucket *rate.Limiter) bool { return bucket.TokensAt(now) >= float64(l.burst) })
+		l.nextEviction = now.Add(evictionInterval)
+	}
+	if l.buckets[profileID] == nil {
+		l.buckets[profileID] = rate.NewLimiter(requestsPerSecond, l.burst)
+	}
+	if !l.buckets[profileID].AllowN(now, 1) {
+		return problem.ErrRateLimited.WithRetryAfter(time.Second)
+	}
+	return nil
+}
