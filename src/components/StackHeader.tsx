@@ -6,18 +6,13 @@ import { IconButton } from './ui';
 
 /** The header of a stack screen, with a back button. */
 export function StackHeader(props: Omit<HeaderProps, 'leading'>) {
+  return <Header {...props} leading={<BackButton />} />;
+}
+
+export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Header
-      {...props}
-      leading={
-        <IconButton
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      }
-    />
+    <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
   );
 }

@@ -41,6 +41,8 @@ export function createFormatters(language: Language, t: TFunction) {
   return {
     languageTag,
     formatNumber: (value: number) => numberFormat.format(value),
+    /** Returns "3rd" in English and "3." in Bokmål. */
+    formatOrdinal: (value: number) => dateLocale.localize.ordinalNumber(value),
     formatTime: (instant: Instant) => format(instant, 'HH:mm'),
     formatDate,
     formatDay,

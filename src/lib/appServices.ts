@@ -3,6 +3,7 @@ import { createI18n } from '../i18n/createI18n';
 import { getErrorMessage } from './api/errorMessage';
 import { createNoticeStore } from './notices';
 import { createPreferencesStore } from './preferences';
+import { createPushPermissionStore } from './push/pushPermission';
 import { SessionManager } from './session/sessionManager';
 
 /** Creates the objects that live for as long as the app runs. */
@@ -10,6 +11,7 @@ export function createAppServices(config: AppConfig, adapters: Adapters) {
   const i18n = createI18n();
   const notices = createNoticeStore();
   const preferences = createPreferencesStore(adapters.storage);
+  const pushPermission = createPushPermissionStore(adapters.push);
   const sessionManager = new SessionManager({
     config,
     adapters,
@@ -26,7 +28,7 @@ export function createAppServices(config: AppConfig, adapters: Adapters) {
         message: i18n.t('common.queueUnreadableMessage'),
       }),
   });
-  return { config, adapters, i18n, notices, preferences, sessionManager };
+  return { config, adapters, i18n, notices, preferences, pushPermission, sessionManager };
 }
 
 export type AppServices = ReturnType<typeof createAppServices>;

@@ -19,6 +19,10 @@ export type StackParamList = {
   CashNightDetail: { clubId: string; cashNightId: string };
   FullScreenClock: { clubId: string; tournamentId: string };
   PlayerCode: undefined;
+  Results: undefined;
+  /** A null `season` is the most recently published one. */
+  Leaderboard: { clubId: string; season: string | null };
+  NotificationSettings: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -7,11 +7,14 @@ import { ClubFinderScreen } from '../screens/clubs/ClubFinderScreen';
 import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
 import { BreakAlertScheduler } from '../screens/live/BreakAlertScheduler';
 import { FullScreenClockScreen } from '../screens/live/FullScreenClockScreen';
+import { NotificationSettingsScreen } from '../screens/me/notifications/NotificationSettingsScreen';
 import { PlayerCodeScreen } from '../screens/me/PlayerCodeScreen';
+import { LeaderboardScreen } from '../screens/results/LeaderboardScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { CashNightDetailScreen } from '../screens/schedule/CashNightDetailScreen';
 import { TournamentDetailScreen } from '../screens/schedule/TournamentDetailScreen';
 import { ThemeProvider } from '../theme';
-import { HomeTabs } from './HomeTabs';
+import { HomeScreen } from './HomeScreen';
 import { Stack, STACK_OPTIONS, useNavigationTheme } from './stack';
 
 const JOIN_STEP_STATE = {
@@ -31,7 +34,7 @@ export function MemberStack() {
         initialState={isJoinStepPending ? JOIN_STEP_STATE : undefined}
       >
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="JoinClub" component={JoinClubScreen} />
           <Stack.Screen name="ClubFinder" component={ClubFinderScreen} />
           <Stack.Screen name="TournamentDetail" component={TournamentDetailScreen} />
@@ -42,6 +45,9 @@ export function MemberStack() {
             options={{ animation: 'fade', autoHideHomeIndicator: true }}
           />
           <Stack.Screen name="PlayerCode" component={PlayerCodeScreen} />
+          <Stack.Screen name="Results" component={ResultsScreen} />
+          <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         </Stack.Navigator>
       </NavigationContainer>
       <BreakAlertScheduler />

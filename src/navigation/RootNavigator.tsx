@@ -7,6 +7,7 @@ import { Header } from '../components/Header';
 import { QueryContent } from '../components/QueryContent';
 import { Screen } from '../components/Screen';
 import { useAppServices } from '../lib/appContext';
+import { usePushSetup } from '../lib/push/usePushSetup';
 import { useMeQuery } from '../lib/queries/me';
 import { SessionContext } from '../lib/session/sessionContext';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
@@ -45,6 +46,7 @@ export function RootNavigator() {
 function SignedInNavigator() {
   const { t } = useTranslation();
   const meQuery = useMeQuery();
+  usePushSetup();
 
   if (!meQuery.data) {
     return (

@@ -17,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles, radii, spacing } from '../../theme';
+import { useRegisterSheet } from './sheetRegistry';
 import { Text } from './Text';
 
 const SLIDE_DURATION_MS = 240;
@@ -67,6 +68,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const dragOffset = useSharedValue(0);
+  useRegisterSheet();
 
   const dragGesture = usePanGesture({
     testID: 'sheet-drag',

@@ -17,6 +17,7 @@ export { RadioRow } from './RadioRow';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { useIsAnySheetShown } from './sheetRegistry';
 export { Skeleton, SkeletonShape } from './Skeleton';
 export { StateMessage, type StateMessageProps } from './StateMessage';
 export { StatTile, StatTileRow } from './StatTile';

@@ -1,3 +1,37 @@
 import type { notifications as english } from '../en/notifications';
 
-export const notifications: typeof english = {};
+export const notifications: typeof english = {
+  title: 'Varsler',
+  categories: {
+    schedule: 'Program og resultater',
+    live: 'Live',
+    news: 'Nyheter',
+    messages: 'Meldinger',
+    application: 'Søknader',
+  },
+  descriptions: {
+    schedule: 'Nytt i programmet, endringer, påminnelser og resultatene dine',
+    live: 'Når en turnering du skal på, starter',
+    news: 'Nye innlegg og avstemninger',
+    messages: 'Når en klubb skriver til deg',
+    application: 'Når en klubb svarer på søknaden din',
+  },
+  sectionLabel: 'Varsle meg om',
+  alwaysOn: 'Alltid på',
+  scopeHint: 'Valgene gjelder alle klubbene dine. Et varsel viser aldri hva som står i en melding.',
+  offlineHint: 'Du må være på nett for å endre disse.',
+  saveFailed: 'Valget ble ikke lagret',
+  offTitle: 'Varsler er slått av',
+  deniedMessage: 'Tillat dem i innstillingene på telefonen for å høre fra klubbene dine.',
+  undeterminedMessage: 'Slå dem på for å høre fra klubbene dine.',
+  openSettings: 'Åpne innstillinger',
+  turnOn: 'Slå på varsler',
+  requestFailed: 'Kunne ikke slå på varsler',
+  settingsFailed: 'Kunne ikke åpne innstillingene',
+  promptTitle: 'Få med deg alt som skjer',
+  promptMessage:
+    'Tillat varsler, så sier Kløver fra når noe legges til i programmet, flyttes eller snart starter, og når klubben skriver til deg.',
+  promptExample: 'Turneringen har startet. Følg klokka live.',
+  promptHint: 'Du kan velge hvilke under Meg.',
+  openFailed: 'Kunne ikke åpne varselet',
+};

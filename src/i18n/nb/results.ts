@@ -1,3 +1,39 @@
 import type { results as english } from '../en/results';
 
-export const results: typeof english = {};
+export const results: typeof english = {
+  title: 'Resultater',
+  rank: 'Plass',
+  points: 'Poeng',
+  bestFinish: 'Beste',
+  rankOfTotal: '{{rank}} av {{total}}',
+  finish: '{{ordinal}} plass',
+  leaderboard: 'Sammenlagtliste',
+  season: 'Sesong {{season}}',
+  chooseSeason: 'Velg sesong',
+  chooseSeasonLabel: '{{season}}. Velg sesong',
+  showAll: 'Vis alle {{total}}',
+  you: 'Du',
+  anonymous: 'Anonym spiller',
+  leading: 'leder',
+  behind: '{{points}} bak {{ordinal}} plass',
+  levelOnPoints: 'poenglik med {{ordinal}} plass',
+  rowLabel: '{{ordinal}} plass, {{name}}, {{points}} poeng',
+  notRanked: 'Du står ikke på denne listen.',
+  noLeaderboardTitle: 'Ingen sammenlagtliste ennå',
+  noLeaderboardMessage: 'Den dukker opp her så snart klubben publiserer den.',
+  placements: 'Dine plasseringer',
+  noPlacements: 'Spill en turnering, så dukker plasseringen din opp her.',
+  ofFieldSize: 'av {{fieldSize}}',
+  placement: '{{ordinal}} plass av {{fieldSize}}',
+  shortPoints: '{{points}} poeng',
+  spokenPoints: '{{points}} poeng',
+  chartCaption: 'Siste {{total}}, i forhold til antall spillere',
+  chartBottom: 'Sist',
+  chartSummary:
+    'Graf over dine siste {{total}} plasseringer. Beste: {{best}}. Siste: {{latest}}. I snitt endte du foran {{percentage}} % av de andre spillerne.',
+  emptyTitle: 'Ingen resultater ennå',
+  emptyMessage: 'Plasseringene dine og sammenlagtlisten dukker opp her når klubben publiserer dem.',
+  seeSchedule: 'Se programmet',
+  notPublishedMessage:
+    'Hvis {{club}} begynner med det, dukker plasseringene dine og sammenlagtlisten opp her.',
+};

@@ -5,13 +5,18 @@ import type { Membership } from '../api/types';
 import type { MemberSession } from '../session/memberSession';
 import { useSession } from '../session/sessionContext';
 import { useMe } from './me';
+import { getPlacementsOptions, getRankingsOptions } from './results';
 import { getEventListOptions } from './schedule';
 
-function prefetchClub({ api, queryClient }: MemberSession, { clubId }: Membership): void {
+function prefetchClub({ api, queryClient }: MemberSession, { clubId, club }: Membership): void {
   void queryClient.prefetchInfiniteQuery(
     getEventListOptions(api, clubId, 'tournament', 'upcoming'),
   );
   void queryClient.prefetchInfiniteQuery(getEventListOptions(api, clubId, 'cash', 'upcoming'));
+  if (club.publishesRankings) {
+    void queryClient.prefetchInfiniteQuery(getPlacementsOptions(api, clubId));
+    void queryClient.prefetchInfiniteQuery(getRankingsOptions(api, { clubId, season: null }));
+  }
 }
 
 /**

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAppServices, useShowNotice } from '../appContext';
+import { setLocalizedChannels } from './channels';
+
+/** Returns the system's permission status, and the two actions that can change it. */
+export function usePushPermission() {
+  const { t } = useTranslation();
+  const { adapters, pushPermission } = useAppServices();
+  const { status, requestPermission } = useStore(pushPermission);
+  const showNotice = useShowNotice();
+
+  return {
+    status,
+    requestPermission(): void {
+      // Android shows its permission dialog only once a channel exists.
+      setLocalizedChannels(adapters.push, t)
+        .then(requestPermission)
+        .catch(() => showNotice({ tone: 'error', title: t('notifications.requestFailed') }));
+    },
+    openSettings(): void {
+      adapters.systemApps
+        .openSettings()
+        .catch(() => showNotice({ tone: 'error', title: t('notifications.settingsFailed') }));
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { PushPrompt } from '../screens/me/notifications/PushPrompt';
+import { HomeTabs } from './HomeTabs';
+import { useNotificationTaps } from './useNotificationTaps';
+
+/** The bottom of the member's stack, which stays mounted under every other screen. */
+export function HomeScreen() {
+  useNotificationTaps();
+  return (
+    <>
+      <HomeTabs />
+      <PushPrompt />
+    </>
+  );
+}

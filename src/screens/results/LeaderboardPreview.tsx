@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button, Icon, Text } from '../../components/ui';
+import { useFormatters } from '../../i18n/format';
+import type { RankingPage, SeasonReference } from '../../lib/queries/results';
+import { spacing } from '../../theme';
+import { LeaderboardRow } from './LeaderboardRow';
+
+const LARGE_FONT_SCALE = 1.3;
+
+/** The first rows and the member's own: few enough that it shows without scrolling. */
+export function LeaderboardPreview({
+  page,
+  ...reference
+}: SeasonReference & { page: RankingPage }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const rowCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 4;
+  const { items, myRow, nextRankRow, totalCount } = page;
+
+  if (totalCount === 0) {
+    return (
+      <Text color="textSecondary" style={styles.message}>
+        {t('results.noLeaderboardMessage')}
+      </Text>
+    );
+  }
+
+  const isMyRowBelow = myRow !== null && myRow.index >= rowCount;
+  const topRows = items.slice(0, isMyRowBelow ? rowCount - 1 : rowCount);
+  return (
+    <>
+      <View role="list">
+        {topRows.map((row) => (
+          <LeaderboardRow key={row.index} row={row} nextRankRow={nextRankRow} />
+        ))}
+        {isMyRowBelow && (
+          <>
+            <View style={styles.ellipsis}>
+              <Icon name="ellipsis-vertical" size={14} />
+            </View>
+            <LeaderboardRow row={myRow} nextRankRow={nextRankRow} />
+          </>
+        )}
+      </View>
+      {myRow === null && (
+        <Text variant="caption" color="textTertiary" style={styles.message}>
+          {t('results.notRanked')}
+        </Text>
+      )}
+      {totalCount > rowCount && (
+        <Button
+          label={t('results.showAll', { total: formatNumber(totalCount) })}
+          variant="text"
+          onPress={() => navigation.navigate('Leaderboard', reference)}
+          style={styles.showAll}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: spacing.sm },
+  ellipsis: { paddingLeft: spacing.lg, paddingBottom: spacing.xs },
+  showAll: { marginBottom: -spacing.xs },
+});
