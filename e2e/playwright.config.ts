@@ -32,6 +32,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Chromium takes a page that Network serves offline for a public site, without loopback access.
+    permissions: ['local-network-access'],
     locale: 'en-GB',
     timezoneId: process.env.TZ,
     actionTimeout: 30_000,
