@@ -14,6 +14,7 @@ const MAX_LARGE_TITLE_LENGTH = 18;
 export interface HeaderProps {
   title: string;
   overline?: string;
+  subtitle?: string;
   /** Makes the overline and the title one button, marked with a chevron. */
   titleAction?: { label: string; onPress(): void };
   leading?: ReactNode;
@@ -27,6 +28,7 @@ export interface HeaderProps {
 export function Header({
   title,
   overline,
+  subtitle,
   titleAction,
   leading,
   trailing,
@@ -61,6 +63,11 @@ export function Header({
       >
         {title}
       </Text>
+      {subtitle !== undefined && (
+        <Text color="onGradientSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {subtitle}
+        </Text>
+      )}
     </>
   );
 

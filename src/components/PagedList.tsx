@@ -8,8 +8,8 @@ import { useContentInsets } from './useContentInsets';
 import { useRefreshControl } from './useRefreshControl';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
-  /** The infinite query whose next page loads at the end of the list. */
-  pagination: PaginationState;
+  /** The infinite query whose next page loads at the end of the list. Omit it for a complete list. */
+  pagination?: PaginationState;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -22,10 +22,10 @@ export function PagedList<Item>({ pagination, onRefresh, ...listProps }: Props<I
       // By default, an item that arrives at the top would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Separator}
-      ListFooterComponent={<PageLoader pagination={pagination} />}
+      ListFooterComponent={pagination && <PageLoader pagination={pagination} />}
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
-      onEndReached={() => loadNextPage(pagination)}
+      onEndReached={() => pagination && loadNextPage(pagination)}
       {...listProps}
     />
   );

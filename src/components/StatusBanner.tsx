@@ -6,11 +6,17 @@ import { useFormatters } from '../i18n/format';
 import { ApiError } from '../lib/api/apiError';
 import type { QueryState } from '../lib/queries/queryState';
 import { useIsOffline } from '../lib/session/sessionContext';
-import { createStyles, spacing } from '../theme';
+import { createStyles, radii, spacing } from '../theme';
 import { Icon, Text } from './ui';
 
+interface Props {
+  query: QueryState<unknown>;
+  /** For a banner among cards instead of under a header. */
+  isRounded?: boolean;
+}
+
 /** Says that the content on screen is from the cache, when offline or after a failed refetch. */
-export function StatusBanner({ query }: { query: QueryState<unknown> }) {
+export function StatusBanner({ query, isRounded = false }: Props) {
   const { t } = useTranslation();
   const { formatTime, formatDate } = useFormatters();
   const styles = useStyles();
@@ -22,7 +28,12 @@ export function StatusBanner({ query }: { query: QueryState<unknown> }) {
   const updatedAt = query.dataUpdatedAt;
   const time = isToday(updatedAt) ? formatTime(updatedAt) : formatDate(updatedAt, 'shortDayMonth');
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, isRounded && styles.rounded]}
+    >
       <Icon
         name={isOffline ? 'cloud-offline-outline' : 'warning-outline'}
         size={16}
@@ -51,4 +62,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 7,
     backgroundColor: colors.warningContainer,
   },
+  rounded: { borderRadius: radii.control },
 }));

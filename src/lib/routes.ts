@@ -14,7 +14,10 @@ export type StackParamList = {
   SignIn: { birthDate?: string; isExpired?: boolean } | undefined;
   Home: NavigatorScreenParams<TabParamList> | undefined;
   JoinClub: { code?: string; isOnboarding?: boolean } | undefined;
-  ClubFinder: undefined;
+  ClubFinder: { clubId: string } | undefined;
+  EditProfile: undefined;
+  Preferences: undefined;
+  About: undefined;
   TournamentDetail: { clubId: string; tournamentId: string };
   CashNightDetail: { clubId: string; cashNightId: string };
   FullScreenClock: { clubId: string; tournamentId: string };

@@ -7,8 +7,11 @@ import { ClubFinderScreen } from '../screens/clubs/ClubFinderScreen';
 import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
 import { BreakAlertScheduler } from '../screens/live/BreakAlertScheduler';
 import { FullScreenClockScreen } from '../screens/live/FullScreenClockScreen';
+import { AboutScreen } from '../screens/me/AboutScreen';
+import { EditProfileScreen } from '../screens/me/EditProfileScreen';
 import { NotificationSettingsScreen } from '../screens/me/notifications/NotificationSettingsScreen';
 import { PlayerCodeScreen } from '../screens/me/PlayerCodeScreen';
+import { PreferencesScreen } from '../screens/me/PreferencesScreen';
 import { LeaderboardScreen } from '../screens/results/LeaderboardScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { CashNightDetailScreen } from '../screens/schedule/CashNightDetailScreen';
@@ -37,6 +40,9 @@ export function MemberStack() {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="JoinClub" component={JoinClubScreen} />
           <Stack.Screen name="ClubFinder" component={ClubFinderScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Preferences" component={PreferencesScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="TournamentDetail" component={TournamentDetailScreen} />
           <Stack.Screen name="CashNightDetail" component={CashNightDetailScreen} />
           <Stack.Screen
@@ -44,10 +50,14 @@ export function MemberStack() {
             component={FullScreenClockScreen}
             options={{ animation: 'fade', autoHideHomeIndicator: true }}
           />
-          <Stack.Screen name="PlayerCode" component={PlayerCodeScreen} />
           <Stack.Screen name="Results" component={ResultsScreen} />
           <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen
+            name="PlayerCode"
+            component={PlayerCodeScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
         </Stack.Navigator>
       </NavigationContainer>
       <BreakAlertScheduler />

@@ -11,6 +11,7 @@ import { usePushSetup } from '../lib/push/usePushSetup';
 import { useMeQuery } from '../lib/queries/me';
 import { SessionContext } from '../lib/session/sessionContext';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { useInvitationLinkListener } from './invitationLinks';
 import { MemberStack } from './MemberStack';
 import { SignedOutStack } from './SignedOutStack';
 
@@ -18,6 +19,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const { sessionManager } = useAppServices();
   const state = useStore(sessionManager.store);
+  useInvitationLinkListener();
 
   switch (state.status) {
     case 'loading':

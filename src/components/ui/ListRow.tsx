@@ -7,7 +7,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy'> {
   title: string;
   subtitle?: string;
   icon?: IconName;

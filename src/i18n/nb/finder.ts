@@ -1,3 +1,44 @@
 import type { finder as english } from '../en/finder';
 
-export const finder: typeof english = {};
+export const finder: typeof english = {
+  title: 'Finn en klubb',
+  modes: { map: 'Kart', list: 'Liste' },
+  clubCount_one: '1 klubb',
+  clubCount_other: '{{count}} klubber',
+  mapHint: 'Trykk på en klubb for å søke.',
+  nearestFirst: 'Nærmeste først',
+  distance: '{{distance}} km unna',
+  nearby: 'Under 1 km unna',
+  emptyTitle: 'Ingen klubber ennå',
+  emptyMessage: 'Du kan likevel bli med i en klubb med invitasjonskoden.',
+  locate: 'Vis klubber nær meg',
+  locateHint: 'Posisjonen blir på telefonen.',
+  locationDeniedTitle: 'Posisjon er slått av',
+  locationDeniedMessage:
+    'Gi Kløver tilgang til posisjon i Innstillinger for å se de nærmeste klubbene først. Du kan finne og søke hos alle klubbene uten.',
+  openSettings: 'Åpne Innstillinger',
+  positionFailed: 'Fant ikke posisjonen din',
+  positionFailedHint: 'Sjekk at stedstjenester er slått på.',
+  apply: 'Søk om medlemskap',
+  applyAgain: 'Søk på nytt',
+  note: 'Hilsen til klubben (valgfritt)',
+  notePlaceholder: 'Si hei, og fortell hva du liker å spille.',
+  noteTooLong: 'Bruk høyst {{max}} tegn.',
+  disclosure: 'Klubben ser navnet ditt, kallenavnet ditt og denne hilsenen.',
+  send: 'Send søknad',
+  sent: 'Søknaden er sendt',
+  sentHint: 'Vi sier fra når {{club}} har svart.',
+  statuses: { active: 'Aktiv', suspended: 'På pause', pending: 'Venter', rejected: 'Avslått' },
+  statusTitles: {
+    active: 'Du er medlem',
+    suspended: 'Medlemskapet er satt på pause',
+    pending: 'Venter på klubben',
+    rejected: 'Søknaden ble ikke godkjent',
+  },
+  statusDetails: {
+    active: 'Ble med {{date}}',
+    suspended: 'Bare klubben kan aktivere det igjen.',
+    pending: 'Søkte {{date}}',
+    rejected: 'Besvart {{date}}',
+  },
+};

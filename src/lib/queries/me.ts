@@ -30,3 +30,11 @@ export function useUpdateProfile() {
     onSuccess: (profile) => updateCachedMe(queryClient, (me) => ({ ...me, profile })),
   });
 }
+
+export function useRegeneratePlayerCode() {
+  const { api, queryClient } = useSession();
+  return useMutation({
+    mutationFn: () => api.post('/me/player-code'),
+    onSuccess: (profile) => updateCachedMe(queryClient, (me) => ({ ...me, profile })),
+  });
+}

@@ -3,6 +3,8 @@ import { useMutation, type QueryClient } from '@tanstack/react-query';
 import type { Membership } from '../api/types';
 import { useLocalState, useSession } from '../session/sessionContext';
 import { updateCachedMe, useMe } from './me';
+import { refreshQueries } from './queryClient';
+import { queryKeys } from './queryKeys';
 
 /** Returns the membership that the club switcher has selected, or null when there is none. */
 export function useSelectedMembership(): Membership | null {
@@ -42,6 +44,20 @@ export function useJoinClub() {
     onSuccess: (membership) => {
       storeMembership(queryClient, membership);
       selectClub(membership.clubId);
+    },
+  });
+}
+
+export function useLeaveClub(membership: Membership) {
+  const { api, queryClient } = useSession();
+  return useMutation({
+    mutationFn: () => api.delete('/memberships/{id}', { id: membership.id }),
+    onSuccess: () => {
+      updateCachedMe(queryClient, (me) => ({
+        ...me,
+        memberships: me.memberships.filter(({ id }) => id !== membership.id),
+      }));
+      void refreshQueries(queryClient, queryKeys.threads);
     },
   });
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { hasErrorCode } from '../api/apiError';
 import { createApiClient } from '../api/client';
 import { getMeOptions } from '../queries/meOptions';
 import {
@@ -26,6 +27,7 @@ export class SessionManager {
 
   private readonly options: SessionManagerOptions;
   private session: MemberSession | null = null;
+  private isDeletingAccount = false;
 
   constructor(options: SessionManagerOptions) {
     this.options = options;
@@ -73,6 +75,23 @@ export class SessionManager {
     this.revokeSignedOutSession();
   }
 
+  /** Deletes the account on the server, then everything of the member's on the phone. */
+  async deleteAccount(): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    // The deletion revokes the session, which the socket can report before the response arrives.
+    this.isDeletingAccount = true;
+    try {
+      await session.api.delete('/me');
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized')) await this.endSession(session, { isExpired: true });
+      throw error;
+    } finally {
+      this.isDeletingAccount = false;
+    }
+    await this.endSession(session, { isExpired: false });
+  }
+
   /** Tells the server of a sign-out that it has not confirmed. A failure leaves it pending. */
   revokeSignedOutSession(): void {
     const { config, adapters } = this.options;
@@ -89,7 +108,9 @@ export class SessionManager {
     const session: MemberSession = new MemberSession({
       ...this.options,
       credentials,
-      onUnauthorized: () => this.endSession(session, { isExpired: true }),
+      onUnauthorized: () => {
+        if (!this.isDeletingAccount) void this.endSession(session, { isExpired: true });
+      },
     });
     this.session = session;
     await session.start();

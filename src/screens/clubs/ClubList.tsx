@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ClubLogo } from '../../components/ClubLogo';
+import { ClubRelationChip } from '../../components/ClubRelationStatus';
+import { PagedList } from '../../components/PagedList';
+import { ScrollContent } from '../../components/ScrollContent';
+import {
+  Button,
+  Card,
+  Icon,
+  ListGroup,
+  ListRow,
+  SectionLabel,
+  StateMessage,
+  Text,
+} from '../../components/ui';
+import { findClubRelation, type ClubRelation } from '../../lib/clubRelations';
+import { spacing } from '../../theme';
+import { ClubLocation } from './ClubLocation';
+import type { FinderClub } from './distance';
+
+interface Props {
+  clubs: FinderClub[];
+  relations: ClubRelation[];
+  hasPosition: boolean;
+  onLocate: () => void;
+  onSelectClub: (clubId: string) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ClubList({ clubs, relations, hasPosition, ...handlers }: Props) {
+  const { t } = useTranslation();
+  const { onLocate, onSelectClub, onRefresh } = handlers;
+  if (clubs.length === 0) return <NoListedClubs onRefresh={onRefresh} />;
+
+  const countLabel = t('finder.clubCount', { count: clubs.length });
+  const header = (
+    <View style={styles.header}>
+      {!hasPosition && (
+        <ListGroup>
+          <ListRow
+            icon="navigate-outline"
+            title={t('finder.locate')}
+            subtitle={t('finder.locateHint')}
+            onPress={onLocate}
+          />
+        </ListGroup>
+      )}
+      <SectionLabel
+        label={hasPosition ? `${countLabel} · ${t('finder.nearestFirst')}` : countLabel}
+      />
+    </View>
+  );
+
+  return (
+    <PagedList
+      data={clubs}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      renderItem={({ item: club }) => (
+        <ClubRow
+          club={club}
+          relation={findClubRelation(relations, club.id)}
+          onPress={() => onSelectClub(club.id)}
+        />
+      )}
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+interface RowProps {
+  club: FinderClub;
+  relation: ClubRelation | null;
+  onPress: () => void;
+}
+
+function ClubRow({ club, relation, onPress }: RowProps) {
+  return (
+    <Card onPress={onPress} style={styles.row}>
+      <ClubLogo club={club} size={48} />
+      <View style={styles.text}>
+        <Text variant="cardTitle">{club.name}</Text>
+        <ClubLocation club={club} />
+        {relation && <ClubRelationChip relation={relation} />}
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Card>
+  );
+}
+
+function NoListedClubs({ onRefresh }: Pick<Props, 'onRefresh'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <StateMessage
+        icon="map-outline"
+        title={t('finder.emptyTitle')}
+        message={t('finder.emptyMessage')}
+      >
+        <Button
+          label={t('clubs.joinByCode')}
+          icon="key-outline"
+          onPress={() => navigation.navigate('JoinClub', undefined, { pop: true, merge: true })}
+        />
+      </StateMessage>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+});
