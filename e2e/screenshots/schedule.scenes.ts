@@ -4,6 +4,7 @@ import {
   createCashNight,
   createClub,
   createTournament,
+  getEveningTimestamp,
   setMembershipStatus,
 } from '../support/platform.ts';
 import { expect, scene } from './scene.ts';
@@ -29,9 +30,8 @@ scene('cash games', async ({ app, t }) => {
 });
 
 scene('earlier', async ({ app, t, club, member }) => {
-  const startsAt = '2026-11-20T18:00:00Z';
   await createTournament(club, { title: 'Omaha Night', status: 'cancelled' });
-  await createTournament(club, { status: 'finished', startsAt });
+  await createTournament(club, { status: 'finished', startsAt: getEveningTimestamp(-7) });
   await app.launchAs(member);
   await app.getButton(t('schedule.earlier')).click();
   await expect(app.getText(t('schedule.statuses.finished'))).toBeVisible();

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { addDays, subSeconds } from 'date-fns';
+import { addDays, setHours, startOfHour, subSeconds } from 'date-fns';
 
 import { apiUrl } from './addresses.ts';
 import { createApiClient, readBody } from './apiClient.ts';
@@ -21,6 +21,11 @@ export const defaultLevels: Schemas['LevelInput'][] = [
   { kind: 'level', durationSec: 600, smallBlind: 300, bigBlind: 600, ante: 600 },
   { kind: 'level', durationSec: 600, smallBlind: 500, bigBlind: 1000, ante: 1000 },
 ];
+
+/** Returns 19:00 on the day that is `dayOffset` days from today. */
+export function getEveningTimestamp(dayOffset: number): string {
+  return setHours(startOfHour(addDays(new Date(), dayOffset)), 19).toISOString();
+}
 
 export function withId(id: string = randomUUID()) {
   return { params: { path: { id } } };
@@ -50,7 +55,7 @@ export function createTournament(club: Club, overrides: Partial<Schemas['Tournam
   const body: Schemas['TournamentInput'] = {
     clubId: club.id,
     title: 'Club Freezeout',
-    startsAt: addDays(new Date(), 2).toISOString(),
+    startsAt: getEveningTimestamp(2),
     structureName: 'Turbo 10 min',
     status: 'scheduled',
     levels: defaultLevels,
@@ -77,7 +82,7 @@ export function setClock(
 export function createCashNight(club: Club, overrides: Partial<Schemas['CashNightInput']> = {}) {
   const body: Schemas['CashNightInput'] = {
     clubId: club.id,
-    startsAt: addDays(new Date(), 3).toISOString(),
+    startsAt: getEveningTimestamp(3),
     games: ["No-Limit Hold'em", 'Pot-Limit Omaha'],
     status: 'planned',
     ...overrides,

@@ -27,7 +27,7 @@ export function isRunning(child: ChildProcess): boolean {
 /** Resolves once the server has migrated and seeded its database. Rejects if it exits first. */
 export async function waitUntilReady(server: ChildProcess, apiUrl: string): Promise<void> {
   while (isRunning(server)) {
-    const response = await fetch(`${apiUrl}/readyz`).catch(() => null);
+    const response = await fetch(`${apiUrl}/healthz`).catch(() => null);
     if (response?.ok) return;
     await setTimeout(readinessPollIntervalMs);
   }
