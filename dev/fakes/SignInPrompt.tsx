@@ -28,7 +28,7 @@ export function SignInPrompt() {
           <Text style={styles.title}>Development sign-in</Text>
           <TextInput
             aria-label="Login name"
-            placeholder="Login name (optional)"
+            placeholder="Login name, such as kari (optional)"
             placeholderTextColor="#5F6368"
             autoCapitalize="none"
             autoCorrect={false}

@@ -5,7 +5,10 @@ import {
   createClub,
   createTournament,
   getEveningTimestamp,
+  platformApi,
+  setClock,
   setMembershipStatus,
+  withId,
 } from '../support/platform.ts';
 import { expect, scene } from './scene.ts';
 
@@ -40,6 +43,25 @@ scene('earlier', async ({ app, t, club, member }) => {
 scene('tournament', async ({ app }) => {
   await app.launchAs(seededMember);
   await openTournament(app, 'Friday Freezeout');
+});
+
+scene('running tournament', async ({ app, t, club, member }) => {
+  const tournament = await createTournament(club);
+  await app.launchAs(member);
+  await openTournament(app, tournament.title);
+  await platformApi.PUT('/tournaments/{id}', {
+    ...withId(tournament.id),
+    body: { ...tournament, status: 'running', startsAt: new Date().toISOString() },
+  });
+  await setClock(tournament, { currentLevelIndex: 1, elapsedSec: 120 });
+  await expect(app.getButton(t('schedule.followClock'))).toBeVisible();
+});
+
+scene('cancelled without levels', async ({ app, t, club, member }) => {
+  const { title } = await createTournament(club, { status: 'cancelled', levels: [] });
+  await app.launchAs(member);
+  await openTournament(app, title);
+  await expect(app.getText(t('schedule.structure.empty'))).toBeVisible();
 });
 
 scene('cash night', async ({ app, t, club, member }) => {
