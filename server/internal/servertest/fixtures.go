@@ -171,3 +171,24 @@ func (s *Server) ListJobKinds() []store.JobKind {
 	require.NoError(s.t, s.DB.SelectContext(s.t.Context(), &kinds, `SELECT kind FROM jobs ORDER BY kind`))
 	return kinds
 }
+
+// PutResults publishes a tournament's results, for a field of 20.
+func (s *Server) PutResults(tournamentID scalar.ID, rows ...Object) platformapi.Results {
+	s.t.Helper()
+	return Decode[platformapi.Results](s.Platform.Put("/tournaments/"+tournamentID.String()+"/results",
+		Object{"fieldSize": 20, "rows": append([]Object{}, rows...)}))
+}
+
+// PutRankings publishes a season's leaderboard.
+func (s *Server) PutRankings(clubID scalar.ID, season string, rows ...Object) platformapi.Rankings {
+	s.t.Helper()
+	return Decode[platformapi.Rankings](s.Platform.Put("/clubs/"+clubID.String()+"/rankings",
+		Object{"season": season, "rows": append([]Object{}, rows...)}))
+}
+
+// UpdateProfile changes the member's names.
+func (m *Member) UpdateProfile(update Object) memberapi.Profile {
+	m.server.t.Helper()
+	m.Profile = Decode[memberapi.Profile](m.Patch("/me", update))
+	return m.Profile
+}
