@@ -5,7 +5,6 @@ package member
 import (
 	"time"
 
-	"klover/server/api/memberapi"
 	"klover/server/internal/auth"
 	"klover/server/internal/files"
 	"klover/server/internal/live"
@@ -14,8 +13,6 @@ import (
 
 // Handlers implements memberapi.StrictServerInterface.
 type Handlers struct {
-	memberapi.StrictServerInterface
-
 	Store           *store.Store
 	Files           files.Store
 	Publisher       *live.Publisher

@@ -3,7 +3,6 @@
 package platform
 
 import (
-	"klover/server/api/platformapi"
 	"klover/server/internal/files"
 	"klover/server/internal/live"
 	"klover/server/internal/store"
@@ -11,8 +10,6 @@ import (
 
 // Handlers implements platformapi.StrictServerInterface.
 type Handlers struct {
-	platformapi.StrictServerInterface
-
 	Store     *store.Store
 	Files     files.Store
 	Publisher *live.Publisher

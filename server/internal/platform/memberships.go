@@ -2,10 +2,13 @@ package platform
 
 import (
 	"context"
+	"fmt"
 	"strings"
+	"unicode/utf8"
 
 	"klover/server/api/memberapi"
 	"klover/server/api/platformapi"
+	"klover/server/internal/problem"
 	"klover/server/internal/scalar"
 	"klover/server/internal/store"
 )
@@ -31,6 +34,10 @@ func (h *Handlers) UpdateMembership(ctx context.Context, request platformapi.Upd
 }
 
 func (h *Handlers) GetPlayer(ctx context.Context, request platformapi.GetPlayerRequestObject) (platformapi.GetPlayerResponseObject, error) {
+	if utf8.RuneCountInString(request.PlayerCode) > scalar.MaxCodeInputLength {
+		return nil, problem.NewFieldError("playerCode", memberapi.FieldErrorCodeTooLong,
+			fmt.Sprintf("playerCode must have a length of at most %d", scalar.MaxCodeInputLength))
+	}
 	code := strings.TrimPrefix(string(scalar.NewCode(request.PlayerCode)), playerCodePrefix)
 	membership, err := h.Store.GetMembershipByPlayerCode(ctx, request.ID, scalar.Code(code))
 	return platformapi.GetPlayer200JSONResponse(membership), err

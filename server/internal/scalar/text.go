@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
 // Text is a string without leading or trailing whitespace. An empty Text is stored as NULL.
@@ -43,6 +44,9 @@ func (l *TextList) Scan(source any) error {
 	return json.Unmarshal(encoded, l)
 }
 
+// MaxCodeInputLength bounds a code before its separators are removed.
+const MaxCodeInputLength = 64
+
 // Code is an invitation code or a player code: uppercase, without whitespace or hyphens.
 type Code string
 
@@ -58,6 +62,9 @@ func NewCode(text string) Code {
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (c *Code) UnmarshalText(text []byte) error {
+	if utf8.RuneCount(text) > MaxCodeInputLength {
+		return newDecodeError[Code](fmt.Sprintf("string of more than %d characters", MaxCodeInputLength))
+	}
 	*c = NewCode(string(text))
 	return nil
 }

@@ -112,11 +112,16 @@ func deleteRows(t testing.TB, db *sqlx.DB) {
 	require.NoError(t, tx.Commit())
 }
 
-func deleteRedisKeys(t testing.TB, databaseName string) {
+func connectToRedis(t testing.TB) *redis.Client {
 	t.Helper()
 	options, err := redis.ParseURL(GetRedisURL())
 	require.NoError(t, err)
-	client := redis.NewClient(options)
+	return redis.NewClient(options)
+}
+
+func deleteRedisKeys(t testing.TB, databaseName string) {
+	t.Helper()
+	client := connectToRedis(t)
 	defer client.Close()
 	ctx := context.Background()
 	keys := client.Scan(ctx, 0, "*"+databaseName+":*", 1000).Iterator()

@@ -2,15 +2,23 @@ package servertest
 
 import (
 	"encoding/json"
+	"log/slog"
+	"strings"
 	"testing"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
 	"klover/server/api/memberapi"
+	"klover/server/internal/database"
+	"klover/server/internal/live"
 	"klover/server/internal/scalar"
 )
+
+// markerPrefix starts the club ID of a marker event.
+const markerPrefix = "00000000-0000-"
 
 // Event is one SocketEvent.
 type Event struct {
@@ -23,7 +31,10 @@ type Event struct {
 type Socket struct {
 	Conn *websocket.Conn
 
-	t testing.TB
+	t      testing.TB
+	client *Client
+	// markerID is the marker that ReadPublishedEvents last sent to this socket.
+	markerID scalar.ID
 }
 
 // DialSocket connects to /live with query, such as "?tournamentId=…", and reads nothing.
@@ -35,15 +46,40 @@ func (c *Client) DialSocket(query string) *Socket {
 	require.NoError(t, err)
 	require.NoError(t, response.Body.Close())
 	t.Cleanup(func() { _ = conn.Close() })
-	return &Socket{Conn: conn, t: t}
+	return &Socket{Conn: conn, t: t, client: c}
 }
 
-// OpenSocket connects to /live and skips the opening events. Every later event reaches the socket.
+// OpenSocket connects to /live and skips the opening events, so the next event is caused after this call.
 func (c *Client) OpenSocket() *Socket {
 	c.server.t.Helper()
 	socket := c.DialSocket("")
 	socket.ReadUntil("heartbeat")
+	socket.ReadPublishedEvents()
 	return socket
+}
+
+// ReadPublishedEvents returns the unread events that were published before this call. It publishes a
+// marker event behind them, so a test can show that an event was not sent without waiting.
+func (s *Socket) ReadPublishedEvents() []Event {
+	s.t.Helper()
+	var claims jwt.RegisteredClaims
+	_, _, err := jwt.NewParser().ParseUnverified(s.client.Token, &claims)
+	require.NoError(s.t, err)
+	profileID, err := scalar.ParseID(claims.Subject)
+	require.NoError(s.t, err)
+	databaseConfig, err := database.ParseURL(s.client.server.databaseURL)
+	require.NoError(s.t, err)
+	redisClient := connectToRedis(s.t)
+	defer redisClient.Close()
+
+	s.markerID = scalar.NewID()
+	clear(s.markerID[:6])
+	live.NewPublisher(redisClient, databaseConfig.DBName+":live", slog.Default()).PublishApplication(s.t.Context(), s.markerID, profileID)
+	var events []Event
+	for event := s.ReadEvent(); !strings.Contains(string(event.Data), s.markerID.String()); event = s.ReadEvent() {
+		events = append(events, event)
+	}
+	return events
 }
 
 // ReadEvent returns the next event.
@@ -86,10 +122,15 @@ func (s *Socket) RequireClose(code int) {
 	require.True(s.t, websocket.IsCloseError(err, code), "expected close code %d, got frame %q and error %v", code, payload, err)
 }
 
+// readFrame skips the markers for the profile's other sockets.
 func (s *Socket) readFrame() ([]byte, error) {
 	if err := s.Conn.SetReadDeadline(time.Now().Add(Timeout)); err != nil {
 		return nil, err
 	}
-	_, payload, err := s.Conn.ReadMessage()
-	return payload, err
+	for {
+		_, payload, err := s.Conn.ReadMessage()
+		if !strings.Contains(string(payload), markerPrefix) || strings.Contains(string(payload), s.markerID.String()) {
+			return payload, err
+		}
+	}
 }

@@ -68,6 +68,8 @@ func (s *Store) DeleteAccount(ctx context.Context, profileID scalar.ID) (clubIDs
 		for _, statement := range []string{
 			`UPDATE memberships m JOIN threads t ON t.membership_id = m.id JOIN reports r ON r.thread_id = t.id
 				SET r.text = NULL WHERE m.profile_id = ?`,
+			`DELETE j FROM memberships m JOIN threads t ON t.membership_id = m.id
+				JOIN jobs j ON j.club_id = t.club_id AND j.target_id = t.id WHERE m.profile_id = ?`,
 			// Foreign keys delete attendance, votes, threads and messages, and unlink results, ranking
 			// rows and reports.
 			`DELETE FROM memberships WHERE profile_id = ?`,
