@@ -76,12 +76,13 @@ function renderClock() {
  * @param {{levelIndex: number, elapsedSec?: number, pausedRemainingSec?: number}} state
  */
 function putClock({ id, clock }, { levelIndex, elapsedSec = 0, pausedRemainingSec }) {
+  const now = Date.now();
   return callApi('PUT', `/tournaments/${id}/clock`, {
     ...clock,
     currentLevelIndex: levelIndex,
-    levelStartedAt: new Date(Date.now() - elapsedSec * 1000),
+    levelStartedAt: new Date(now - elapsedSec * 1000),
     pausedRemainingSec,
-    updatedAt: new Date(),
+    updatedAt: new Date(now),
   });
 }
 

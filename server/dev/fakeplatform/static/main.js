@@ -27,9 +27,9 @@ async function refreshPage() {
     ({ name }) => name,
   );
   if (!selectedClub) return;
-  getElement('invite-code', HTMLElement).textContent = selectedClub.inviteCode;
-  rankingsCheckbox.checked = selectedClub.publishesRankings;
   await Promise.all([refreshClock(), refreshMembers(), refreshMessages()]);
+  rankingsCheckbox.checked = selectedClub.publishesRankings;
+  getElement('invite-code', HTMLElement).textContent = selectedClub.inviteCode;
 }
 
 /** Runs refreshes one at a time, so that an older response never replaces a newer one. */

@@ -30,6 +30,7 @@ header {
   padding: 16px 24px;
   background: linear-gradient(135deg, #064e3b, var(--brand));
   color: white;
+  accent-color: #fcd34d;
 
   & > :first-child {
     margin-right: auto;
