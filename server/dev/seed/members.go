@@ -55,7 +55,7 @@ func generateMembers(count int) []member {
 		"Lars", "Maja", "Even", "Synnøve", "Kristian", "Ida", "Trond", "Frida", "Petter",
 	}
 	lastNames := []string{
-		"Berg", "Haugen", "Moen", "Bakke", "Lunde", "Sæther", "Vik", "Eide", "Ødegård", "Holm", "Tangen", "Fjeld",
+		"Berg", "Haugen", "Moen", "Bakke", "Lunde", "Sæbø", "Vik", "Eide", "Ødegård", "Holm", "Tangen", "Fjeld",
 		"Nilsen", "Hagen", "Rønning", "Sandvik", "Næss", "Lien", "Foss", "Aune", "Engen", "Birkeland", "Ruud",
 	}
 	nicknames := []string{
