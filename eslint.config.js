@@ -31,7 +31,15 @@ const hermesRestrictions = [{ selector: "Property[key.name='notation']", message
 const testFiles = ['**/*.test.{ts,tsx}', 'src/testing/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo/', '**/*.gen.ts', 'dist/', 'playwright-report/', 'test-results/']),
+  globalIgnores([
+    // check:bench lints the peers after it has installed their packages.
+    'bench/peers/',
+    '**/.expo/',
+    '**/*.gen.ts',
+    'dist/',
+    'playwright-report/',
+    'test-results/',
+  ]),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
