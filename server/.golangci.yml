@@ -8,9 +8,8 @@ linters:
     - errorlint
     - exhaustive
     - gocritic
-    - misspell
     - nolintlint
-    - sqlclosecheck
+    - rowserrcheck
     - testifylint
     - unconvert
     - unparam
@@ -36,8 +35,6 @@ linters:
         - (*database/sql.Tx).Rollback
     exhaustive:
       default-signifies-exhaustive: true
-    misspell:
-      ignore-rules: [cancelled]
     testifylint:
       # assert is what a goroutine may call, and it lets one test report several failures.
       disable: [require-error]

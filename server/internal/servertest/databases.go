@@ -125,8 +125,8 @@ func deleteRedisKeys(t testing.TB, databaseName string) {
 	defer client.Close()
 	ctx := context.Background()
 	keys := client.Scan(ctx, 0, "*"+databaseName+":*", 1000).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(t, client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(t, client.Del(ctx, key).Err())
 	}
 	require.NoError(t, keys.Err(), "the tests need Redis at REDIS_URL")
 }
