@@ -28,7 +28,7 @@ func main() {
 		os.Exit(2)
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
-	slog.SetDefault(logger)
+	redirectLibraryLogs(logger)
 	if err := runServer(config, logger); err != nil {
 		logger.Error("server failed", "error", err)
 		os.Exit(1)

@@ -12,7 +12,8 @@ import (
 	"klover/server/internal/push"
 )
 
-// WithJobs makes a server run its jobs. Without it, they stay in the jobs table.
+// WithJobs makes a server enqueue due jobs, for any instance to run. Without it, they stay
+// in the jobs table.
 func WithJobs(config *app.Config, _ *app.Adapters) { config.JobSweepInterval = 50 * time.Millisecond }
 
 // Recorder collects values from concurrent writers.

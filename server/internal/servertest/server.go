@@ -59,7 +59,7 @@ type Server struct {
 	// DB is a separate connection to the server's database, for what no API shows.
 	DB    *sqlx.DB
 	Clock *Clock
-	// Files, Pushes and Mails are this instance's default adapters.
+	// Files, Pushes and Mails are the default adapters, which peers share.
 	Files  files.Store
 	Pushes *PushRecorder
 	Mails  *MailRecorder
@@ -79,19 +79,20 @@ func Start(t testing.TB, options ...Option) *Server {
 	databaseURL, db := borrowDatabase(t)
 	clock := &Clock{}
 	clock.Set(StartTime)
-	return startInstance(t, databaseURL, db, clock, options)
+	fileStore, err := files.NewDiskStore(t.TempDir())
+	require.NoError(t, err)
+	shared := &Server{
+		DB: db, Clock: clock, Files: fileStore, Pushes: &PushRecorder{}, Mails: &MailRecorder{}, t: t, databaseURL: databaseURL,
+	}
+	return shared.StartPeer(options...)
 }
 
-// StartPeer starts another instance on the same database and clock.
+// StartPeer starts another instance on the same database, clock and adapters.
 func (s *Server) StartPeer(options ...Option) *Server {
-	s.t.Helper()
-	return startInstance(s.t, s.databaseURL, s.DB, s.Clock, options)
-}
-
-func startInstance(t testing.TB, databaseURL string, db *sqlx.DB, clock *Clock, options []Option) *Server {
+	t := s.t
 	t.Helper()
 	config := app.Config{
-		DatabaseURL:     databaseURL,
+		DatabaseURL:     s.databaseURL,
 		RedisURL:        GetRedisURL(),
 		SessionSecret:   "test-session-secret-of-32-bytes!",
 		PlatformAPIKeys: []string{PlatformAPIKey},
@@ -102,15 +103,12 @@ func startInstance(t testing.TB, databaseURL string, db *sqlx.DB, clock *Clock, 
 		// The rate limit refills by Clock, which stands still.
 		RequestBurst: math.MaxInt32,
 	}
-	fileStore, err := files.NewDiskStore(t.TempDir())
-	require.NoError(t, err)
-	pushes, mails := &PushRecorder{}, &MailRecorder{}
 	adapters := app.Adapters{
 		IDTokenVerifier: prefixVerifier{},
-		Files:           fileStore,
-		PushSender:      pushes,
-		Mailer:          mails,
-		Now:             clock.Now,
+		Files:           s.Files,
+		PushSender:      s.Pushes,
+		Mailer:          s.Mails,
+		Now:             s.Clock.Now,
 		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 	}
 	for _, option := range options {
@@ -124,17 +122,9 @@ func startInstance(t testing.TB, databaseURL string, db *sqlx.DB, clock *Clock, 
 	ctx, cancel := context.WithCancel(context.Background())
 	var running sync.WaitGroup
 	running.Go(func() { assert.NoError(t, application.Run(ctx, listener, application.Handler())) })
-	server := &Server{
-		Address:     listener.Addr().String(),
-		DB:          db,
-		Clock:       clock,
-		Files:       fileStore,
-		Pushes:      pushes,
-		Mails:       mails,
-		t:           t,
-		databaseURL: databaseURL,
-		httpClient:  &http.Client{Transport: &http.Transport{}, Timeout: Timeout},
-	}
+	server := new(*s)
+	server.Address = listener.Addr().String()
+	server.httpClient = &http.Client{Transport: &http.Transport{}, Timeout: Timeout}
 	server.Platform = server.NewPlatformClient(PlatformAPIKey)
 	server.Stop = sync.OnceFunc(func() {
 		server.httpClient.CloseIdleConnections()
