@@ -5,6 +5,8 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"regexp"
+	"strings"
 	"unicode/utf8"
 
 	"klover/server/internal/problem"
@@ -16,7 +18,12 @@ const (
 	maxUploadBodyBytes = 11 << 20
 )
 
-var byteOrderMark = []byte("\uFEFF")
+var (
+	byteOrderMark = []byte("\uFEFF")
+	// zeroFraction matches the ".0" of a number such as 600.0, which Python and spreadsheets write for
+	// an integer and encoding/json refuses. Its first group skips over strings.
+	zeroFraction = regexp.MustCompile(`("(?:[^"\\]|\\.)*")|\.0+([\s,\]}])`)
+)
 
 // readJSONBody refuses a body that is not exactly one JSON value in UTF-8. The generated decoder
 // would ignore trailing data, and replace the letters of another encoding with U+FFFD.
@@ -37,6 +44,10 @@ func (a *App) readJSONBody(next http.Handler) http.Handler {
 			if err := json.Unmarshal(body, new(json.RawMessage)); err != nil {
 				return problem.ErrMalformedRequest.WithDetail("the body is not valid JSON: %v", err)
 			}
+		}
+		// The app never writes such numbers, and sign-in must stay cheap because it is public.
+		if strings.HasPrefix(r.URL.Path, platformPathPrefix) {
+			body = zeroFraction.ReplaceAll(body, []byte("$1$2"))
 		}
 		r.Body = io.NopCloser(bytes.NewReader(body))
 		next.ServeHTTP(w, r)

@@ -8,6 +8,7 @@ import (
 	"io"
 	"math"
 	"net/http"
+	"reflect"
 	"strconv"
 
 	"klover/server/api/memberapi"
@@ -106,5 +107,27 @@ func toTypeProblem(err *json.UnmarshalTypeError) *problem.Error {
 	if err.Value == scalar.MissingTimeZone {
 		code = memberapi.FieldErrorCodeMissingTimeZone
 	}
-	return problem.NewFieldError(err.Field, code, fmt.Sprintf("%s does not accept a value of this kind: %s", err.Field, err.Value))
+	return problem.NewFieldError(err.Field, code, fmt.Sprintf("%s has the wrong type or format: got %s, expected %s", err.Field, err.Value, describeType(err.Type)))
+}
+
+// describeType names a Go type as the OpenAPI files do.
+func describeType(goType reflect.Type) string {
+	switch {
+	case goType == reflect.TypeFor[scalar.Time]():
+		return "a timestamp such as 2027-01-15T19:00:00+01:00"
+	case goType == reflect.TypeFor[scalar.Date]():
+		return "a date such as 1990-05-17"
+	case goType.Kind() == reflect.Int:
+		return "an integer"
+	case goType.Kind() == reflect.Float64:
+		return "a number"
+	case goType.Kind() == reflect.Bool:
+		return "a boolean"
+	case goType.Kind() == reflect.Slice:
+		return "an array"
+	case goType.Kind() == reflect.Struct:
+		return "an object"
+	default:
+		return "a string"
+	}
 }

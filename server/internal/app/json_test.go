@@ -57,6 +57,8 @@ func TestJSONFromOtherSystemsGivesTheSameResult(t *testing.T) {
 		"uppercase UUID":             {"abcd", "ABCD"},
 		"escaped letters":            {"Høstfinale på", `H\u00F8stfinale p\u00e5`},
 		"padded text":                {"Deepstack", ` Deepstack\r\n`},
+		"text padded with NUL":       {"Deepstack", `Deepstack\u0000\u0000`},
+		"integers with a point":      {`900,"smallBlind":100,"bigBlind":200`, `900.0,"smallBlind":100.00,"bigBlind":200.0`},
 		"unknown fields":             {"{", `{"id":7,"source":{"system":"x"},`},
 		"null for optional fields":   {"{", `{"description":null,"anteType":null,"startingStack":null,`},
 		"empty optional text":        {"{", `{"description":"",`},
@@ -68,6 +70,22 @@ func TestJSONFromOtherSystemsGivesTheSameResult(t *testing.T) {
 		require.Equal(t, http.StatusOK, response.Status, "%s: %s", name, response.Body)
 		assert.Equal(t, expected, servertest.Decode[platformapi.Tournament](response), name)
 	}
+}
+
+func TestTextThatLooksLikeANumberIsUnchanged(t *testing.T) {
+	t.Parallel()
+	request := newTournamentRequest(t)
+
+	response := request.sendReplaced(t, "Deepstack", `\"Turbo\" 2.0, \\ 3.0 `)
+
+	assert.Equal(t, `"Turbo" 2.0, \ 3.0`, servertest.Decode[platformapi.Tournament](response).StructureName)
+}
+
+func TestFractionInAnIntegerIsRefused(t *testing.T) {
+	t.Parallel()
+	request := newTournamentRequest(t)
+
+	request.sendReplaced(t, "900", "900.05").RequireFieldError("levels.durationSec", memberapi.FieldErrorCodeInvalid)
 }
 
 func TestUppercaseUUIDInThePathNamesTheSameRecord(t *testing.T) {

@@ -17,7 +17,8 @@ const (
 	// uploadRoute is the only operation whose body is not JSON.
 	uploadRoute = "PUT /platform/clubs/{id}/files/{fileId}"
 
-	readinessTimeout = 2 * time.Second
+	platformPathPrefix = "/platform"
+	readinessTimeout   = 2 * time.Second
 )
 
 // Handler returns the routes of both APIs, the socket and the health checks.
@@ -42,7 +43,7 @@ func (a *App) Handler() http.Handler {
 		platformapi.NewStrictHandlerWithOptions(a.platform, []platformapi.StrictMiddlewareFunc{validateRequest},
 			platformapi.StrictHTTPServerOptions{RequestErrorHandlerFunc: a.writeRequestError, ResponseErrorHandlerFunc: a.writeError}),
 		platformapi.StdHTTPServerOptions{
-			BaseURL:          "/platform",
+			BaseURL:          platformPathPrefix,
 			BaseRouter:       guardedRouter{mux, a, a.requireAPIKey},
 			ErrorHandlerFunc: a.writeRequestError,
 		})

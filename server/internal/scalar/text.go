@@ -9,12 +9,13 @@ import (
 	"unicode/utf8"
 )
 
-// Text is a string without leading or trailing whitespace. An empty Text is stored as NULL.
+// Text is a string without leading or trailing whitespace, or the NUL padding of a fixed-width export.
+// An empty Text is stored as NULL.
 type Text string
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (t *Text) UnmarshalText(text []byte) error {
-	*t = Text(strings.TrimFunc(string(text), isWhitespace))
+	*t = Text(strings.TrimFunc(string(text), func(character rune) bool { return character == 0 || isWhitespace(character) }))
 	return nil
 }
 
