@@ -3,12 +3,15 @@ export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }
 
-/** Returns the first characters of the first two words of `name`, in uppercase. */
+/** Returns up to two initials of `name`. A lowercase word after the first, such as "og", has none. */
 export function getInitials(name: string): string {
-  return name
+  const initials = name
     .trim()
-    .split(/\s+/, 2)
-    .map((word) => Array.from(word)[0])
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? '');
+  return initials
+    .filter((initial, index) => index === 0 || initial !== initial.toLowerCase())
+    .slice(0, 2)
     .join('')
     .toUpperCase();
 }

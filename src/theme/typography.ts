@@ -21,6 +21,7 @@ export const typography = {
   cardTitle: defineVariant(17, 22, 'semibold', -0.2),
   label: defineVariant(16, 22, 'semibold', -0.1),
   body: defineVariant(15, 22, 'regular'),
+  table: defineVariant(14, 20, 'regular', -0.2),
   caption: defineVariant(13, 18, 'regular'),
   footnote: defineVariant(12, 16, 'regular'),
   overline: { ...defineVariant(11, 15, 'bold', 1), textTransform: 'uppercase' },

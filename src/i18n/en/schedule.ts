@@ -22,6 +22,7 @@ export const schedule = {
   imComing: "I'm coming",
   attendanceHint: 'Free and non-binding',
   attendanceConfirmed: "The club knows you're coming. Tap again to undo.",
+  attendanceSending: 'Telling the club…',
   attendancePending: "Pending. We'll tell the club once you're connected.",
   followClock: 'Follow the live clock',
   startingStack: 'Starting stack',

@@ -2,6 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 const PROBE_INTERVAL_MS = 5000;
 
+/** When only some requests get a response, each catch-up ends in another reconnect. */
+const MIN_RECONNECT_INTERVAL_MS = 5000;
+
 interface ConnectivityOptions {
   /** Sends a cheap request, whose outcome must reach `setServerReachable`. */
   probe: () => Promise<unknown>;
@@ -19,6 +22,8 @@ export class Connectivity {
   private hasNetwork = true;
   private isServerReachable = true;
   private isStopped = false;
+  private nextReconnectAt = 0;
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(options: ConnectivityOptions) {
@@ -27,7 +32,10 @@ export class Connectivity {
 
   setHasNetwork(hasNetwork: boolean): void {
     // A network that has just returned has not failed a request yet.
-    if (hasNetwork && !this.hasNetwork) this.isServerReachable = true;
+    if (hasNetwork && !this.hasNetwork) {
+      this.isServerReachable = true;
+      this.nextReconnectAt = 0;
+    }
     this.hasNetwork = hasNetwork;
     this.updateState();
   }
@@ -39,6 +47,7 @@ export class Connectivity {
 
   stop(): void {
     this.isStopped = true;
+    clearTimeout(this.reconnectTimer);
     clearTimeout(this.probeTimer);
   }
 
@@ -55,6 +64,18 @@ export class Connectivity {
     const isOffline = !this.hasNetwork || !this.isServerReachable;
     if (isOffline === this.store.getState().isOffline) return;
     this.store.setState({ isOffline });
-    if (!isOffline) this.options.onReconnect();
+    clearTimeout(this.reconnectTimer);
+    if (!isOffline) this.scheduleReconnect();
+  }
+
+  private scheduleReconnect(): void {
+    const delayMs = Math.min(
+      Math.max(this.nextReconnectAt - Date.now(), 0),
+      MIN_RECONNECT_INTERVAL_MS,
+    );
+    this.reconnectTimer = setTimeout(() => {
+      this.nextReconnectAt = Date.now() + MIN_RECONNECT_INTERVAL_MS;
+      this.options.onReconnect();
+    }, delayMs);
   }
 }

@@ -1,9 +1,10 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Checkbox, InlineError, Text } from '../../components/ui';
 import type { ScreenProps } from '../../lib/routes';
+import { spacing } from '../../theme';
 import { isAdult } from './age';
 import { BirthDateField } from './BirthDateField';
 import { BrandLayout } from './BrandLayout';
@@ -22,7 +23,9 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>) {
       <Text role="heading" variant="heading">
         {t('onboarding.ageTitle')}
       </Text>
-      <Text color="textSecondary">{t('onboarding.ageMessage')}</Text>
+      <Text color="textSecondary" style={styles.message}>
+        {t('onboarding.ageMessage')}
+      </Text>
       <InlineError message={errorCode && t(`errors.codes.${errorCode}`)} />
       <Controller
         control={control}
@@ -54,7 +57,7 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>) {
           </View>
         )}
       />
-      <View>
+      <View style={styles.actions}>
         <Button label={t('common.continue')} onPress={submit} />
         <Button
           label={t('onboarding.hasAccount')}
@@ -68,3 +71,8 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>) {
     </BrandLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+  actions: { marginTop: spacing.xs },
+});

@@ -47,7 +47,7 @@ function GamesCard({ cashNight }: { cashNight: CashNight }) {
         <StatusChip status={cashNight.status} />
       </View>
       {cashNight.games.map((game, index) => (
-        <ListRow key={index} icon="albums-outline" title={game} />
+        <ListRow key={index} icon="layers-outline" title={game} />
       ))}
     </Card>
   );

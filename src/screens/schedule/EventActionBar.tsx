@@ -5,7 +5,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button, Text } from '../../components/ui';
 import type { EventReference, ScheduleEvent } from '../../lib/queries/schedule';
 import { useEnqueueWrite } from '../../lib/queries/useEnqueueWrite';
-import { useSession } from '../../lib/session/sessionContext';
+import { useIsOffline, useSession } from '../../lib/session/sessionContext';
 import type { WithPending } from '../../lib/write-queue/applyPending';
 import { isAttendanceOpen, isInProgress } from './eventRules';
 
@@ -19,10 +19,12 @@ export function EventActionBar({ reference, event }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { serverTime } = useSession();
+  const isOffline = useIsOffline();
   const enqueueWrite = useEnqueueWrite();
   const { isAttending, isPending } = event;
 
   if (isAttendanceOpen(event, serverTime.now())) {
+    const pendingHint = isOffline ? 'schedule.attendancePending' : 'schedule.attendanceSending';
     const confirmedHint = isAttending ? 'schedule.attendanceConfirmed' : 'schedule.attendanceHint';
     return (
       <BottomBar>
@@ -38,11 +40,11 @@ export function EventActionBar({ reference, event }: Props) {
         />
         <Text
           variant="caption"
-          color={isPending ? 'warning' : 'textTertiary'}
+          color={isPending && isOffline ? 'warning' : 'textTertiary'}
           align="center"
           maxFontSizeMultiplier={1.4}
         >
-          {t(isPending ? 'schedule.attendancePending' : confirmedHint)}
+          {t(isPending ? pendingHint : confirmedHint)}
         </Text>
       </BottomBar>
     );

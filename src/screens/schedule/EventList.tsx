@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
@@ -11,6 +12,7 @@ import type { EventType } from '../../lib/api/types';
 import { getItems } from '../../lib/queries/pagination';
 import { useEventList } from '../../lib/queries/schedule';
 import { useSession } from '../../lib/session/sessionContext';
+import { spacing } from '../../theme';
 import { EarlierToggle } from './EarlierToggle';
 import { EventRow } from './EventRow';
 import { buildScheduleItems, type ScheduleItem } from './scheduleItems';
@@ -61,17 +63,19 @@ export function EventList({ clubId, eventType, onShowOtherType }: Props) {
         return <EventRow event={item.event} />;
       case 'empty':
         return (
-          <StateMessage
-            icon="calendar-outline"
-            title={t(`schedule.emptyTitle.${eventType}`)}
-            message={t('schedule.emptyMessage')}
-          >
-            <Button
-              label={t(`schedule.showOther.${eventType}`)}
-              variant="secondary"
-              onPress={onShowOtherType}
-            />
-          </StateMessage>
+          <View style={styles.empty}>
+            <StateMessage
+              icon="calendar-outline"
+              title={t(`schedule.emptyTitle.${eventType}`)}
+              message={t('schedule.emptyMessage')}
+            >
+              <Button
+                label={t(`schedule.showOther.${eventType}`)}
+                variant="secondary"
+                onPress={onShowOtherType}
+              />
+            </StateMessage>
+          </View>
         );
       case 'earlier':
         return (
@@ -99,3 +103,5 @@ export function EventList({ clubId, eventType, onShowOtherType }: Props) {
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({ empty: { paddingTop: spacing.xxxl } });

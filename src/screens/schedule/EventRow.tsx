@@ -25,15 +25,11 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
   const isCancelled = status === 'cancelled';
   const isActive = !isCancelled && !isPast(event, serverTime.now());
 
-  const { title, subtitle } = isTournament(event)
-    ? { title: event.title, subtitle: `${formatTime(startsAt)} · ${event.structureName}` }
-    : {
-        title: event.games.join(' · ') || t('schedule.eventTitles.cash'),
-        subtitle: [startsAt, event.endsAt]
-          .filter((time) => time !== null)
-          .map(formatTime)
-          .join('–'),
-      };
+  const title = isTournament(event) ? event.title : t('schedule.eventTitles.cash');
+  const endTime =
+    !isTournament(event) && event.endsAt !== null ? `–${formatTime(event.endsAt)}` : '';
+  const format = isTournament(event) ? event.structureName : event.games.join(', ');
+  const subtitle = [formatTime(startsAt) + endTime, format].filter(Boolean).join(' · ');
 
   function openDetail() {
     if (isTournament(event)) navigation.navigate('TournamentDetail', { clubId, tournamentId: id });

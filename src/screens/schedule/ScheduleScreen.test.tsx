@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { LostResponse } from '../../testing/fakeApi';
 import { buildCashNight, buildPage, buildTournament } from '../../testing/fixtures';
 import { press, pullToRefresh } from '../../testing/interactions';
 import { serveSchedule } from '../../testing/scheduleApi';
@@ -47,7 +48,7 @@ describe('Schedule', () => {
     await press('Cash games', 'tab');
 
     const row = screen.getByRole('button', { name: /Omaha/ });
-    expect(row).toHaveTextContent(/No-Limit Hold'em · Omaha19:00–01:00Planned/);
+    expect(row).toHaveTextContent(/Club night19:00–01:00 · No-Limit Hold'em, OmahaPlanned/);
   });
 
   it('keeps finished events under Earlier until it is expanded', async () => {
@@ -159,6 +160,19 @@ describe('Schedule while a request is slow or fails', () => {
     await press('Retry');
 
     expect(screen.getByText('Friday Freezeout')).toBeOnTheScreen();
+  });
+
+  it('retries at a bounded rate when only its own request gets no response', async () => {
+    const app = new TestApp();
+    app.api.handle('get', '/clubs/{id}/tournaments', ({ query }) => {
+      if (query.period === 'upcoming') throw new LostResponse();
+      return new Promise((resolve) => setTimeout(() => resolve(buildPage([])), 50));
+    });
+    await app.launch();
+
+    await advanceTime(60_000);
+
+    expect(app.api.getRequests('get', '/clubs/{id}/tournaments').length).toBeLessThan(30);
   });
 
   it('says that cached events could not be updated when the server fails', async () => {

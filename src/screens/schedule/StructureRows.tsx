@@ -8,7 +8,7 @@ import { createStyles, spacing } from '../../theme';
 /** Fixed columns grow less than other text, which leaves the blinds their room. */
 const MAX_COLUMN_FONT_SCALE = 1.3;
 
-const COLUMN_WIDTHS = { number: 28, minutes: 34, startTime: 48 };
+const COLUMN_WIDTHS = { number: 32, minutes: 36, startTime: 54 };
 
 interface RowProps {
   minutes: string;
@@ -28,6 +28,7 @@ function Cell({ column, ...textProps }: TextProps & { column: keyof typeof COLUM
   const scale = Math.min(useWindowDimensions().fontScale, MAX_COLUMN_FONT_SCALE);
   return (
     <Text
+      variant="table"
       color="textSecondary"
       align={column === 'number' ? 'left' : 'right'}
       isTabular
@@ -92,7 +93,7 @@ export function LevelRow(props: LevelRowProps) {
         {number}
       </Cell>
       <View style={styles.fill}>
-        <Text weight="semibold" style={styles.blinds}>
+        <Text variant="table" weight="semibold">
           {blinds}
         </Text>
         {detail !== '' && (
@@ -102,7 +103,7 @@ export function LevelRow(props: LevelRowProps) {
         )}
       </View>
       {hasAnteColumn && (
-        <Text color="textSecondary" isTabular>
+        <Text variant="table" color="textSecondary" isTabular>
           {ante ?? '–'}
         </Text>
       )}
@@ -135,13 +136,11 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   currentRow: { backgroundColor: colors.brandContainer },
   breakRow: { backgroundColor: colors.warningContainer },
   fill: { flex: 1 },
-  blinds: { fontSize: 14, letterSpacing: -0.2 },
-  breakLabel: { flex: 1, marginLeft: spacing.md },
+  breakLabel: { flex: 1, marginLeft: spacing.lg },
 }));

@@ -41,7 +41,9 @@ function TournamentStats({ tournament }: { tournament: Tournament }) {
 
   return (
     <>
-      {startingStack !== null && (
+      {startingStack === null ? (
+        <StatTile label={t('schedule.starts')} value={formatTime(tournament.startsAt)} />
+      ) : (
         <StatTile label={t('schedule.startingStack')} value={formatNumber(startingStack)} />
       )}
       {lateEntryEnd && !isOver && (

@@ -146,7 +146,7 @@ describe('a cash night that began on Friday and is ongoing at 00:30 on Saturday'
     await openCashGames();
 
     expect(screen.getAllByRole('button', { name: /night/ })[0]).toHaveTextContent(
-      /^Fri15Omaha night/,
+      /^Fri15.*Omaha night/,
     );
   });
 
