@@ -106,7 +106,14 @@ scene('break alert denied', async ({ app, page, t, club, member }) => {
   });
   await page.getByRole('switch', { name: t('live.breakAlert.label') }).click();
   await app.getText(t('live.breakAlert.denied')).waitFor();
-  await app.getText(t('live.lateRegistration.title')).scrollIntoViewIfNeeded();
+  await app.getButton(t('live.fullScreen')).scrollIntoViewIfNeeded();
+});
+
+scene('last minute with break alert', async ({ app, page, t, club, member }) => {
+  await startDeepstack(club, { ...runningClock, elapsedSec: 540 });
+  await openConnectedClock(app, member);
+  await page.getByRole('switch', { name: t('live.breakAlert.label') }).click();
+  await expect(app.getText(t('live.breakAlert.hint'))).toBeVisible();
 });
 
 scene('schedule cards', async ({ app, club, member }) => {
@@ -150,8 +157,9 @@ scene('error', async ({ app, t, network, member }) => {
 });
 
 scene('offline without cache', async ({ app, t, network, member }) => {
-  await network.overrideRequests(tournamentsPath, 'abort');
+  await network.overrideRequests(tournamentsPath, 'stall');
   await openLive(app, member);
+  await network.goOffline();
   await expect(app.getButton(t('common.retry'))).toBeVisible();
 });
 

@@ -17,7 +17,8 @@ export interface FittedTextStyle extends Pick<TextProps, 'weight' | 'color'> {
   maxWidth: number;
 }
 
-interface Props extends FittedTextStyle, Pick<TextProps, 'importantForAccessibility'> {
+interface Props
+  extends FittedTextStyle, Pick<TextProps, 'isTabular' | 'importantForAccessibility'> {
   children: string;
 }
 
@@ -40,8 +41,8 @@ export function FittedText({ fontSize, maxWidth, children, ...textProps }: Props
     <Text
       weight="extrabold"
       color="onGradient"
-      {...textProps}
       isTabular
+      {...textProps}
       numberOfLines={1}
       allowFontScaling={false}
       style={{

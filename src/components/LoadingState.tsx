@@ -8,8 +8,14 @@ import { useContentInsets } from './useContentInsets';
 
 const SPINNER_DELAY_MS = 1000;
 
+interface Props {
+  /** Draws the spinner without its disc, where the clock's digits will be. */
+  isOnGradient?: boolean;
+  children: ReactNode;
+}
+
 /** Pulses the placeholder shapes in `children`, and adds a spinner when loading is slow. */
-export function LoadingState({ children }: { children: ReactNode }) {
+export function LoadingState({ isOnGradient = false, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -25,7 +31,7 @@ export function LoadingState({ children }: { children: ReactNode }) {
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
       <Skeleton style={[styles.skeleton, contentInsets]}>{children}</Skeleton>
       {isSlow && (
-        <View testID="spinner" style={styles.spinner}>
+        <View testID="spinner" style={isOnGradient ? styles.gradientSpinner : styles.spinner}>
           <ActivityIndicator color={colors.brand} aria-hidden />
         </View>
       )}
@@ -36,6 +42,7 @@ export function LoadingState({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden' },
   skeleton: { gap: spacing.md },
+  gradientSpinner: { position: 'absolute', top: 100, alignSelf: 'center', padding: spacing.md },
   spinner: {
     position: 'absolute',
     top: '38%',

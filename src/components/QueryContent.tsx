@@ -33,12 +33,13 @@ export function QueryContent<Data>({
   if (query.data !== undefined) {
     return (
       <>
-        <StatusBanner query={query} />
+        <StatusBanner query={query} isOnGradient={isOnGradient} />
         {children(query.data)}
       </>
     );
   }
-  if (!isOffline && query.error === null) return <LoadingState>{skeleton}</LoadingState>;
+  if (!isOffline && query.error === null)
+    return <LoadingState isOnGradient={isOnGradient}>{skeleton}</LoadingState>;
 
   const hasNoResponse =
     isOffline || (query.error instanceof ApiError && query.error.status === null);

@@ -23,7 +23,7 @@ it('shows the level, the blinds and the ticking clock', async () => {
   await advanceTime(1000);
 
   expect(getCard()).toHaveTextContent(
-    'Live now · Level 6Tuesday Deepstack300 / 600 · BB ante 60007:59',
+    'Live now · Level 6Tuesday Deepstack07:59300 / 600 · BB ante 600',
   );
 });
 

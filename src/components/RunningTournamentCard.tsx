@@ -9,7 +9,7 @@ import { Icon, Text, Touchable, type IconName } from './ui';
 import { useClockPosition, useIsClockConnected } from './useClockPosition';
 import { useLevelText } from './useLevelText';
 
-const COUNTDOWN_MAX_WIDTH = 104;
+const COUNTDOWN_MAX_WIDTH = 100;
 
 const STATUS_ICONS = {
   liveNow: 'ellipse',
@@ -67,38 +67,36 @@ export function RunningTournamentCard({ tournament, onPress }: Props) {
         </Text>
       </View>
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <Text variant="cardTitle" color="onGradient" numberOfLines={2}>
-            {tournament.title}
-          </Text>
-          <Text variant="caption" color="onGradientSecondary">
-            {detail}
-          </Text>
-        </View>
+        <Text variant="cardTitle" color="onGradient" numberOfLines={2} style={styles.title}>
+          {tournament.title}
+        </Text>
         {position && (
           <Countdown
             tournament={tournament}
             endIndex={position.level.index + 1}
-            fontSize={34}
+            fontSize={32}
             maxWidth={COUNTDOWN_MAX_WIDTH}
             weight="bold"
           />
         )}
       </View>
+      <Text variant="caption" color="onGradientSecondary">
+        {detail}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    gap: spacing.xs,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
     borderRadius: radii.card,
     backgroundColor: colors.liveCard,
     boxShadow: shadows.card,
   },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: spacing.xxs },
+  titleRow: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 }));

@@ -13,10 +13,12 @@ interface Props {
   query: QueryState<unknown>;
   /** For a banner among cards instead of under a header. */
   isRounded?: boolean;
+  /** For a screen with a gradient background, in the dark theme. */
+  isOnGradient?: boolean;
 }
 
 /** Says that the content on screen is from the cache, when offline or after a failed refetch. */
-export function StatusBanner({ query, isRounded = false }: Props) {
+export function StatusBanner({ query, isRounded = false, isOnGradient = false }: Props) {
   const { t } = useTranslation();
   const { formatTime, formatDate } = useFormatters();
   const styles = useStyles();
@@ -32,7 +34,7 @@ export function StatusBanner({ query, isRounded = false }: Props) {
       accessible
       role="status"
       aria-live="polite"
-      style={[styles.banner, isRounded && styles.rounded]}
+      style={[styles.banner, isRounded && styles.rounded, isOnGradient && styles.onGradient]}
     >
       <Icon
         name={isOffline ? 'cloud-offline-outline' : 'warning-outline'}
@@ -63,4 +65,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.warningContainer,
   },
   rounded: { borderRadius: radii.control },
+  onGradient: {
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.gradientInset,
+  },
 }));

@@ -7,7 +7,9 @@ import { useLevelText } from '../../components/useLevelText';
 import { findPlayingLevel } from '../../lib/live/clock';
 import type { ClockProps } from './types';
 
+/** The ante's font size and width, relative to those of the blinds. */
 const ANTE_FONT_RATIO = 0.42;
+const ANTE_WIDTH_RATIO = 0.8;
 
 interface Props extends ClockProps {
   fontSize: number;
@@ -33,7 +35,8 @@ export function Blinds({ tournament, position, fontSize, maxWidth }: Props) {
       {ante !== null && (
         <FittedText
           fontSize={fontSize * ANTE_FONT_RATIO}
-          maxWidth={maxWidth}
+          maxWidth={maxWidth * ANTE_WIDTH_RATIO}
+          isTabular={false}
           weight="regular"
           color="onGradientSecondary"
         >

@@ -131,6 +131,19 @@ it('stays off and links to the settings when notifications are denied', async ()
   expect(app.adapters.systemApps.openSettings).toHaveBeenCalled();
 });
 
+it('starts once the member allows notifications in the settings', async () => {
+  const app = new TestApp();
+  jest.mocked(app.adapters.push.requestPermission).mockResolvedValue('denied');
+  await openLiveWithAlert(app);
+  expect(getScheduled(app)).toEqual([]);
+
+  await app.setAppState('background');
+  jest.mocked(app.adapters.push.getPermission).mockResolvedValue('granted');
+  await app.setAppState('active');
+
+  expect(getScheduledTimes(app)).toEqual([getEveningTime('21:18')]);
+});
+
 it('tells the member when the phone cannot schedule it', async () => {
   const app = new TestApp();
   jest.mocked(app.adapters.localNotifications.replaceAll).mockRejectedValue(new Error('Failed.'));

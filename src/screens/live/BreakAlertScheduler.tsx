@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/format';
 import type { Tournament } from '../../lib/api/types';
 import { useAdapters, useShowNotice } from '../../lib/appContext';
 import { getBreakAlerts } from '../../lib/live/breakAlerts';
+import { usePushPermission } from '../../lib/push/usePushPermission';
 import { useLocalState, useSession } from '../../lib/session/sessionContext';
 import { useLiveTournament, type TournamentReference } from './useLiveTournament';
 
@@ -17,7 +18,10 @@ import { useLiveTournament, type TournamentReference } from './useLiveTournament
  */
 export function BreakAlertScheduler() {
   const breakAlert = useLocalState((state) => state.breakAlert);
-  return breakAlert ? <TournamentWatcher {...breakAlert} /> : <CancelledAlerts />;
+  const { status } = usePushPermission();
+  if (status === null) return null;
+  if (!breakAlert || status !== 'granted') return <CancelledAlerts />;
+  return <TournamentWatcher {...breakAlert} />;
 }
 
 function TournamentWatcher(reference: TournamentReference) {

@@ -39,20 +39,22 @@ export function ClockBanner(props: ClockProps) {
   const styles = useStyles();
   const interruption = useInterruption(props);
   if (!interruption) return null;
+  const { isPaused } = props.position;
+  const color = isPaused ? 'liveCard' : 'onHighlight';
 
   return (
     <Animated.View
       accessible
       role="status"
       entering={FadeIn}
-      style={[styles.banner, props.position.isPaused && styles.paused]}
+      style={[styles.banner, isPaused && styles.paused]}
     >
-      <Icon name={interruption.icon} size={24} color="onHighlight" />
+      <Icon name={interruption.icon} size={24} color={color} />
       <View style={styles.text}>
-        <Text variant="cardTitle" weight="bold" color="onHighlight">
+        <Text variant="cardTitle" weight="bold" color={color}>
           {interruption.title}
         </Text>
-        <Text variant="caption" color="onHighlight">
+        <Text variant="caption" color={color}>
           {interruption.message}
         </Text>
       </View>

@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Countdown } from '../../components/Countdown';
 import { Text } from '../../components/ui';
 import { useIsClockConnected } from '../../components/useClockPosition';
+import { useLevelText } from '../../components/useLevelText';
 import { useFormatters } from '../../i18n/format';
 import { getClockColor } from './clockColor';
 import { ClockRing } from './ClockRing';
 import { ReconnectingBadge } from './ReconnectingBadge';
 import type { ClockProps } from './types';
-import { useLevelLabel } from './useLevelLabel';
 
 /** Sizes of the ring's content, relative to its diameter. */
 const COUNTDOWN_FONT_RATIO = 0.27;
-const COUNTDOWN_WIDTH_RATIO = 0.8;
-const LABEL_WIDTH_RATIO = 0.62;
+const COUNTDOWN_WIDTH_RATIO = 0.78;
 
 /** The ring has a fixed size, so the text inside it grows less than other text. */
 const MAX_FONT_SCALE = 1.2;
@@ -24,20 +23,28 @@ export function ClockDial({ tournament, position, size }: ClockProps & { size: n
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isConnected = useIsClockConnected();
-  const levelLabel = useLevelLabel({ tournament, position });
+  const { formatName } = useLevelText(tournament);
 
   return (
     <View style={[styles.dial, { width: size, height: size }]}>
       <ClockRing tournament={tournament} size={size} />
-      <View style={[styles.above, { width: size * LABEL_WIDTH_RATIO }]}>
+      <View accessible style={styles.above}>
+        {!isConnected && position.isProjected && (
+          <Text
+            variant="footnote"
+            color="onGradientSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {t('live.statuses.estimated')}
+          </Text>
+        )}
         <Text
           variant="overline"
           color={getClockColor(position)}
-          align="center"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.levelLabel}
         >
-          {levelLabel}
+          {formatName(position.level)}
         </Text>
       </View>
       <Countdown
@@ -61,7 +68,7 @@ export function ClockDial({ tournament, position, size }: ClockProps & { size: n
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', alignItems: 'center' },
-  above: { flex: 1, justifyContent: 'flex-end' },
+  above: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   levelLabel: { fontSize: 13, lineHeight: 17 },
   below: { flex: 1 },
 });

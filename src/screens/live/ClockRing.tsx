@@ -10,11 +10,12 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** The ring is drawn in a 100 × 100 view box. */
 const CENTER = { cx: 50, cy: 50 };
-const RADIUS = 48;
+const RADIUS = 47;
+const KNOB_RADIUS = 2.2;
 const STROKE_WIDTH = 3.6;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-const TICK_RADIUS = 43.4;
+const TICK_RADIUS = 42.6;
 const TICK_WIDTH = 0.4;
 const TICK_DASHES = [TICK_WIDTH, (2 * Math.PI * TICK_RADIUS) / 60 - TICK_WIDTH];
 
@@ -24,6 +25,10 @@ export function ClockRing({ tournament, size }: { tournament: Tournament; size: 
   const { progress, color } = useLevelProgress(tournament);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
+  }));
+  const knobProps = useAnimatedProps(() => ({
+    cx: CENTER.cx + RADIUS * Math.cos(2 * Math.PI * progress.get()),
+    cy: CENTER.cy + RADIUS * Math.sin(2 * Math.PI * progress.get()),
   }));
 
   return (
@@ -47,7 +52,6 @@ export function ClockRing({ tournament, size }: { tournament: Tournament; size: 
         />
         <AnimatedCircle
           {...CENTER}
-          testID="clock-ring"
           r={RADIUS}
           fill="none"
           stroke={color}
@@ -55,6 +59,13 @@ export function ClockRing({ tournament, size }: { tournament: Tournament; size: 
           strokeLinecap="round"
           strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
           animatedProps={arcProps}
+        />
+        <AnimatedCircle
+          r={KNOB_RADIUS}
+          fill={colors.white}
+          stroke={color}
+          strokeWidth={1.4}
+          animatedProps={knobProps}
         />
       </Svg>
     </View>

@@ -6,6 +6,10 @@ import { Text } from '../../components/ui';
 import { createStyles, radii, spacing } from '../../theme';
 
 const PADDING = 14;
+const MAX_VALUE_FONT_SIZE = 20;
+
+/** The value's font size relative to a column's width, at which four-digit blinds fit in one. */
+const VALUE_FONT_RATIO = 0.118;
 
 export interface TileSize {
   minWidth: number;
@@ -23,7 +27,7 @@ interface Props {
 export function ClockTile({ size, label, value, detail }: Props) {
   const styles = useStyles();
   const textStyle = {
-    fontSize: 19,
+    fontSize: Math.min(size.minWidth * VALUE_FONT_RATIO, MAX_VALUE_FONT_SIZE),
     maxWidth: size.maxWidth - 2 * PADDING,
     weight: 'bold',
   } as const;
@@ -49,9 +53,8 @@ export function ClockTile({ size, label, value, detail }: Props) {
 const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    gap: spacing.xxs,
     paddingHorizontal: PADDING,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
     backgroundColor: colors.gradientOverlay,
   },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Countdown } from '../../components/Countdown';
 import { IconButton, Text } from '../../components/ui';
 import { useIsClockConnected } from '../../components/useClockPosition';
+import { useLevelText } from '../../components/useLevelText';
 import { spacing } from '../../theme';
 import { Blinds } from './Blinds';
 import { ClockBanner } from './ClockBanner';
@@ -13,10 +14,9 @@ import { ClockStats } from './ClockStats';
 import { LevelProgressBar } from './LevelProgressBar';
 import { ReconnectingBadge } from './ReconnectingBadge';
 import type { ClockProps } from './types';
-import { useLevelLabel } from './useLevelLabel';
 
 /** Font sizes relative to the window's shorter side. */
-const COUNTDOWN_FONT_RATIO = 0.36;
+const COUNTDOWN_FONT_RATIO = 0.38;
 const BLINDS_FONT_RATIO = 0.17;
 
 /** The countdown's share of the width in landscape. The blinds get the rest. */
@@ -29,7 +29,8 @@ export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClo
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isConnected = useIsClockConnected();
-  const levelLabel = useLevelLabel(clockProps);
+  const levelName = useLevelText(tournament).formatName(position.level);
+  const isEstimated = !isConnected && position.isProjected;
 
   const padding = {
     paddingHorizontal: Math.max(insets.left, insets.right, spacing.xl),
@@ -53,7 +54,7 @@ export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClo
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
-            {levelLabel}
+            {isEstimated ? `${levelName} · ${t('live.statuses.estimated')}` : levelName}
           </Text>
           <Text
             variant="caption"

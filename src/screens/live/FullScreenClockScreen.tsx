@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Gradient } from '../../components/ui';
@@ -18,11 +19,13 @@ export function FullScreenClockScreen({ route, navigation }: ScreenProps<'FullSc
   const tournament = useLiveTournament(route.params)?.tournament;
   useKeepAwake();
 
-  useEffect(() => {
-    // Where the system refuses to rotate, as in split view, the layout fits the window as it is.
-    display.lockOrientation('landscape').catch(() => undefined);
-    return () => void display.lockOrientation('portrait').catch(() => undefined);
-  }, [display]);
+  useFocusEffect(
+    useCallback(() => {
+      // Where the system refuses to rotate, as in split view, the layout fits the window as it is.
+      display.lockOrientation('landscape').catch(() => undefined);
+      return () => void display.lockOrientation('portrait').catch(() => undefined);
+    }, [display]),
+  );
 
   return (
     <Gradient variant="live" style={styles.screen}>

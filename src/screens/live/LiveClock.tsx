@@ -7,10 +7,11 @@ import { useClockPosition } from '../../components/useClockPosition';
 import type { Tournament } from '../../lib/api/types';
 import { spacing } from '../../theme';
 import { Blinds } from './Blinds';
+import { BreakAlertSwitch } from './BreakAlertSwitch';
 import { ClockBanner } from './ClockBanner';
 import { ClockDial } from './ClockDial';
 import { ClockStats } from './ClockStats';
-import { TournamentOptions } from './TournamentOptions';
+import { LateRegistration } from './LateRegistration';
 import { useKeepAwake } from './useKeepAwake';
 import { useLevelChangeAlert } from './useLevelChangeAlert';
 import { useLiveLayout } from './useLiveLayout';
@@ -50,13 +51,17 @@ export function LiveClock({ tournament }: { tournament: Tournament }) {
   }
 
   const clockProps = { tournament, position };
+  const hasBreakLeft = tournament.levels
+    ?.slice(position.level.index)
+    .some(({ kind }) => kind === 'break');
   return (
     <View style={styles.container}>
       <ClockBanner {...clockProps} />
       <ClockDial {...clockProps} size={ringSize} />
       <Blinds {...clockProps} fontSize={BLINDS_FONT_SIZE} maxWidth={contentWidth} />
-      <View style={styles.details}>
+      <View>
         <ClockStats {...clockProps} width={contentWidth} columnCount={2} />
+        {hasBreakLeft && <BreakAlertSwitch tournament={tournament} />}
         <View style={styles.links}>
           {structureButton}
           <Button
@@ -66,16 +71,15 @@ export function LiveClock({ tournament }: { tournament: Tournament }) {
             onPress={() => navigation.navigate('FullScreenClock', routeParams)}
           />
         </View>
-        <TournamentOptions {...clockProps} />
+        <LateRegistration {...clockProps} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The transparent header's bottom padding already separates it from the content.
-  container: { gap: spacing.md, marginTop: -spacing.md },
-  details: { gap: spacing.xs },
+  // The transparent header and the tab bar already leave room above and below.
+  container: { gap: 10, marginVertical: -spacing.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

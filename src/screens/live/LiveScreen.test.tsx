@@ -70,9 +70,9 @@ describe('a running level', () => {
   });
 
   it.each([
-    { lateRegistrationEndIndex: 8, expected: 'Until 21:20' },
-    { lateRegistrationEndIndex: 3, expected: 'Closed' },
-  ])('shows late registration as "$expected"', async ({ lateRegistrationEndIndex, expected }) => {
+    { lateRegistrationEndIndex: 8, expected: 'Late registration until 21:20' },
+    { lateRegistrationEndIndex: 3, expected: 'Late registration has closed' },
+  ])('shows "$expected"', async ({ lateRegistrationEndIndex, expected }) => {
     await openLive([buildRunningTournament({ lateRegistrationEndIndex })]);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();

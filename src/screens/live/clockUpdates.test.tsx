@@ -37,6 +37,7 @@ describe('counting', () => {
     await advanceConnected(app, 2000);
 
     expect(screen.getByText('Level 7')).toBeOnTheScreen();
+    expect(screen.queryByText('Estimated')).toBeNull();
     expect(getCountdown()).toHaveTextContent('15:00');
   });
 
@@ -92,7 +93,7 @@ describe('without a connection', () => {
     await resumeOfflineAfterBreak();
 
     expect(getCountdown()).toHaveTextContent('08:00');
-    for (const text of ['Level 4 · Estimated', '200 / 400', '53:00', 'Reconnecting']) {
+    for (const text of ['Level 4', 'Estimated', '200 / 400', '53:00', 'Reconnecting']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

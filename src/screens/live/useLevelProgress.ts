@@ -11,6 +11,9 @@ const MIN_ANIMATED_STEP = 0.02;
 
 const SWEEP_DURATION_MS = 700;
 
+/** The last minute of a level is drawn in the highlight color. */
+const WARNING_SEC = 60;
+
 /**
  * Returns the fraction of the level that is left, and the color to draw it in. The fraction sweeps
  * to its value at first and on a level change, unless the system asks for reduced motion.
@@ -26,5 +29,6 @@ export function useLevelProgress(tournament: Tournament) {
     progress.set(isAnimated ? withTiming(fraction, { duration: SWEEP_DURATION_MS }) : fraction);
   }, [fraction, progress]);
 
-  return { progress, color: colors[position ? getClockColor(position) : 'liveAccent'] };
+  const isEnding = !position || (!position.isPaused && position.remainingSec <= WARNING_SEC);
+  return { progress, color: colors[isEnding ? 'highlight' : getClockColor(position)] };
 }

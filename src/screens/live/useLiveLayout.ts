@@ -6,7 +6,7 @@ const MIN_RING_SIZE = 208;
 const MAX_RING_SIZE = 300;
 
 /** The ring's share of the window's height, which leaves the blinds in view without scrolling. */
-const RING_HEIGHT_RATIO = 0.31;
+const RING_HEIGHT_RATIO = 0.3;
 
 export function useLiveLayout() {
   const { width, height } = useWindowDimensions();
