@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
@@ -8,8 +8,9 @@ import { Gradient, Icon, Text, Touchable, Watermark } from './ui';
 /** The header does not scroll, so its text grows less than the content's. */
 const MAX_FONT_SCALE = 1.3;
 
-/** A longer title is set smaller, on up to two lines. */
-const MAX_LARGE_TITLE_LENGTH = 18;
+/** A title that would not fit on one line is set smaller, on up to two. Both are in points. */
+const LARGE_TITLE_CHARACTER_WIDTH = 13;
+const WIDTH_BESIDE_TITLE = 152;
 
 export interface HeaderProps {
   title: string;
@@ -36,6 +37,8 @@ export function Header({
   children,
 }: HeaderProps) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const isLongTitle = title.length * LARGE_TITLE_CHARACTER_WIDTH > width - WIDTH_BESIDE_TITLE;
   const Container = isTransparent ? View : Gradient;
 
   const titles = (
@@ -56,7 +59,7 @@ export function Header({
       )}
       <Text
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isLongTitle ? 'heading' : 'title'}
         color="onGradient"
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

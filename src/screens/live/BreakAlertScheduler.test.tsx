@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildClock, getEveningTime } from '../../testing/clockFixtures';
 import { buildMembership, NOW } from '../../testing/fixtures';
@@ -7,10 +8,11 @@ import { buildClockUpdate, buildRunningTournament, openLive } from '../../testin
 import { serveSchedule } from '../../testing/scheduleApi';
 import { advanceTime, TestApp } from '../../testing/testApp';
 
-const getSwitch = () => screen.getByRole('switch', { name: 'Alert me before the break ends' });
+// Testing Library finds only iOS's switch by its role.
+const SWITCH_LABEL = 'Alert me before the break ends';
 
 async function setAlertEnabled(isEnabled: boolean): Promise<void> {
-  await fireEvent(getSwitch(), 'valueChange', isEnabled);
+  await fireEvent(screen.getByLabelText(SWITCH_LABEL), 'valueChange', isEnabled);
   await advanceTime(0);
 }
 
@@ -127,7 +129,10 @@ it('stays off and links to the settings when notifications are denied', async ()
 
   await press(/Notifications are off/);
 
-  expect(getSwitch()).not.toBeChecked();
+  expect(screen.getByLabelText(SWITCH_LABEL)).toHaveProp(
+    Platform.OS === 'ios' ? 'value' : 'on',
+    false,
+  );
   expect(app.adapters.systemApps.openSettings).toHaveBeenCalled();
 });
 
@@ -156,5 +161,5 @@ it('tells the member when the phone cannot schedule it', async () => {
 it('is not offered after the last break', async () => {
   await openLive([buildRunningTournament({ clock: buildClock(9, NOW) })]);
 
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByLabelText(SWITCH_LABEL)).toBeNull();
 });
