@@ -28,14 +28,15 @@ import (
 )
 
 const (
-	defaultHeartbeatInterval = 10 * time.Second
-	defaultJobSweepInterval  = time.Second
-	defaultReadHeaderTimeout = 5 * time.Second
-	defaultReadTimeout       = 30 * time.Second
-	writeTimeout             = time.Minute
-	idleTimeout              = 2 * time.Minute
-	shutdownTimeout          = 25 * time.Second
-	maxHeaderBytes           = 16 << 10
+	defaultMaxDatabaseConnections = 20
+	defaultHeartbeatInterval      = 10 * time.Second
+	defaultJobSweepInterval       = time.Second
+	defaultReadHeaderTimeout      = 5 * time.Second
+	defaultReadTimeout            = 30 * time.Second
+	writeTimeout                  = time.Minute
+	idleTimeout                   = 2 * time.Minute
+	shutdownTimeout               = 25 * time.Second
+	maxHeaderBytes                = 16 << 10
 )
 
 // Config holds the settings of an App. A zero number or duration selects the default.
@@ -45,6 +46,7 @@ type Config struct {
 	SessionSecret   string
 	PlatformAPIKeys []string
 
+	MaxDatabaseConnections int
 	// RequestBurst is how many requests one profile may send at once.
 	RequestBurst      int
 	HeartbeatInterval time.Duration
@@ -94,6 +96,9 @@ func New(ctx context.Context, config Config, adapters Adapters) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	maxConnections := cmp.Or(config.MaxDatabaseConnections, defaultMaxDatabaseConnections)
+	db.SetMaxOpenConns(maxConnections)
+	db.SetMaxIdleConns(maxConnections)
 	if err := database.Migrate(ctx, db); err != nil {
 		return nil, errors.Join(err, db.Close())
 	}

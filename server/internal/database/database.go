@@ -32,8 +32,6 @@ const (
 	ErrorMissingParentRow   = 1452
 )
 
-const maxConnectionCount = 20
-
 var (
 	namePattern  = regexp.MustCompile(`^[\w-]{1,64}$`)
 	wordBoundary = regexp.MustCompile(`([a-z0-9])([A-Z])`)
@@ -73,8 +71,6 @@ func Open(config *mysql.Config) (*sqlx.DB, error) {
 		return nil, fmt.Errorf("configure MySQL driver: %w", err)
 	}
 	db := sqlx.NewDb(sql.OpenDB(connector), "mysql")
-	db.SetMaxOpenConns(maxConnectionCount)
-	db.SetMaxIdleConns(maxConnectionCount)
 	db.SetConnMaxIdleTime(30 * time.Second)
 	db.SetConnMaxLifetime(5 * time.Minute)
 	db.MapperFunc(func(fieldName string) string {

@@ -5,8 +5,10 @@ import (
 	"context"
 	"crypto/rand"
 	"errors"
+	"flag"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"sync"
 	"testing"
@@ -19,6 +21,12 @@ import (
 	"klover/server/internal/database"
 )
 
+// These keep all test packages together under MySQL's default of 151 connections, on any number of cores.
+const (
+	maxParallelTests        = 4
+	maxConnectionsPerServer = 5
+)
+
 // databasePool lends each test an empty database. Reuse avoids running the migrations per test.
 var databasePool struct {
 	sync.Mutex
@@ -29,6 +37,10 @@ var databasePool struct {
 // Main is the TestMain of a package that calls Start. It drops the package's databases, and fails the
 // run if a goroutine has leaked.
 func Main(m *testing.M) {
+	// This sets the flag's default: m.Run parses the command line afterwards.
+	if err := flag.Set("test.parallel", strconv.Itoa(maxParallelTests)); err != nil {
+		panic(err)
+	}
 	exitCode := m.Run()
 	err := goleak.Find()
 	for _, databaseURL := range databasePool.allURLs {

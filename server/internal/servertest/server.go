@@ -92,10 +92,11 @@ func (s *Server) StartPeer(options ...Option) *Server {
 	t := s.t
 	t.Helper()
 	config := app.Config{
-		DatabaseURL:     s.databaseURL,
-		RedisURL:        GetRedisURL(),
-		SessionSecret:   "test-session-secret-of-32-bytes!",
-		PlatformAPIKeys: []string{PlatformAPIKey},
+		DatabaseURL:            s.databaseURL,
+		RedisURL:               GetRedisURL(),
+		SessionSecret:          "test-session-secret-of-32-bytes!",
+		PlatformAPIKeys:        []string{PlatformAPIKey},
+		MaxDatabaseConnections: maxConnectionsPerServer,
 		// A test that needs heartbeats shortens this.
 		HeartbeatInterval: time.Hour,
 		// WithJobs shortens this.
