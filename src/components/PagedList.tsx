@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PaginationState } from '../lib/queries/queryState';
@@ -8,6 +9,7 @@ import { useContentInsets } from './useContentInsets';
 import { useRefreshControl } from './useRefreshControl';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   /** The infinite query whose next page loads at the end of the list. Omit it for a complete list. */
   pagination?: PaginationState;
   onRefresh: () => Promise<unknown>;

@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Schedule: undefined;
   Live: { tournamentId: string } | undefined;
-  News: undefined;
+  News: { postId?: string } | undefined;
   Messages: undefined;
   Me: undefined;
 };
@@ -21,6 +21,7 @@ export type StackParamList = {
   TournamentDetail: { clubId: string; tournamentId: string };
   CashNightDetail: { clubId: string; cashNightId: string };
   FullScreenClock: { clubId: string; tournamentId: string };
+  Thread: { clubId: string };
   PlayerCode: undefined;
   Results: undefined;
   /** A null `season` is the most recently published one. */

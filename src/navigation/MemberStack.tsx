@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { useSelectedMembership } from '../lib/queries/memberships';
 import { usePrefetchClubContent } from '../lib/queries/prefetch';
+import { useSendReadMarks } from '../lib/queries/readMarks';
 import { useLocalState } from '../lib/session/sessionContext';
 import { ClubFinderScreen } from '../screens/clubs/ClubFinderScreen';
 import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
@@ -12,6 +13,7 @@ import { EditProfileScreen } from '../screens/me/EditProfileScreen';
 import { NotificationSettingsScreen } from '../screens/me/notifications/NotificationSettingsScreen';
 import { PlayerCodeScreen } from '../screens/me/PlayerCodeScreen';
 import { PreferencesScreen } from '../screens/me/PreferencesScreen';
+import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { LeaderboardScreen } from '../screens/results/LeaderboardScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { CashNightDetailScreen } from '../screens/schedule/CashNightDetailScreen';
@@ -29,6 +31,7 @@ export function MemberStack() {
   const isJoinStepPending = useLocalState((state) => state.isJoinStepPending) && !membership;
   const navigationTheme = useNavigationTheme();
   usePrefetchClubContent();
+  useSendReadMarks();
 
   return (
     <ThemeProvider brandColor={membership?.club.brandColor ?? null}>
@@ -50,6 +53,7 @@ export function MemberStack() {
             component={FullScreenClockScreen}
             options={{ animation: 'fade', autoHideHomeIndicator: true }}
           />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="Results" component={ResultsScreen} />
           <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -12,6 +12,12 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mock of `randomUUID` returns undefined.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual<object>('expo-crypto'),
+  randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
+}));
+
 // An icon is a hidden glyph, which Testing Library would count as part of a control's name.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 

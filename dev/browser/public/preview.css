@@ -43,3 +43,8 @@ body::after {
   height: min(5px, env(safe-area-inset-bottom));
   border-radius: 3px;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -53,7 +53,6 @@ export const account = {
     privacyPolicy: 'Privacy policy',
     terms: 'Terms of use',
     support: 'Support',
-    linkFailed: "Couldn't open the link",
   },
   export: {
     title: 'Download my data',

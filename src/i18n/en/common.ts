@@ -23,6 +23,7 @@ export const common = {
   offlineMessage: "This isn't saved on your phone yet. It will load as soon as you're connected.",
   loadFailedTitle: "Couldn't load this",
   loadMoreFailed: "Couldn't load more.",
+  linkFailed: "Couldn't open the link",
   crashTitle: 'Something went wrong',
   crashMessage: "Kløver ran into a problem. Anything that's waiting to be sent is still saved.",
   sessionUnreadableMessage: "Kløver couldn't open your sign-in. Unlock your phone and try again.",

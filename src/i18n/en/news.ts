@@ -1,1 +1,28 @@
-export const news = {};
+export const news = {
+  emptyTitle: 'No news yet',
+  emptyMessage: 'Posts and polls from your club will show up here.',
+  seeSchedule: 'See the schedule',
+  readMore: 'Read more',
+  showLess: 'Show less',
+  image: {
+    label: 'Picture for {{title}}',
+    failed: "Couldn't load the picture",
+    showWhole: 'Show the whole picture',
+    showCropped: 'Make the picture smaller',
+  },
+  poll: {
+    chip: 'Poll',
+    closed: 'Poll closed',
+    percentage: '{{value}}%',
+    voteCount_one: '{{formattedCount}} vote',
+    voteCount_other: '{{formattedCount}} votes',
+    noVotes: 'No votes',
+    voteToSee: 'Vote to see the results',
+    closes: 'closes {{time}}',
+    changeUntil: 'change yours until {{time}}',
+    changeAnytime: 'you can change yours',
+    finalResult: 'final result',
+    resultsUnavailable: "The result shows as soon as you're connected",
+    pending: 'Pending · your vote is saved on this phone',
+  },
+};

@@ -55,7 +55,6 @@ export const account: typeof english = {
     privacyPolicy: 'Personvernerklæring',
     terms: 'Vilkår for bruk',
     support: 'Brukerstøtte',
-    linkFailed: 'Kunne ikke åpne lenken',
   },
   export: {
     title: 'Last ned dataene mine',

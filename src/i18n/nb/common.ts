@@ -25,6 +25,7 @@ export const common: typeof english = {
   offlineMessage: 'Dette er ikke lagret på telefonen ennå. Det lastes inn så snart du er på nett.',
   loadFailedTitle: 'Kunne ikke laste inn',
   loadMoreFailed: 'Kunne ikke laste inn mer.',
+  linkFailed: 'Kunne ikke åpne lenken',
   crashTitle: 'Noe gikk galt',
   crashMessage: 'Kløver støtte på et problem. Alt som venter på å bli sendt, er fortsatt lagret.',
   sessionUnreadableMessage:

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '../../adapters/types';
+import { keepFirstPages } from './pagination';
 import { queryKeys } from './queryKeys';
 
 export const CACHE_STORAGE_KEY = 'klover.queryCache';
@@ -17,8 +18,6 @@ const CACHE_FORMAT_VERSION = 1;
 /** AsyncStorage on Android holds about 2 MB a value, and 6 MB in all with the write queue. */
 export const MAX_CACHE_BYTES = 1_500_000;
 
-const MAX_PERSISTED_PAGE_COUNT = 2;
-
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -28,12 +27,7 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 /** Keeps a list's first pages, and forgets a failed refetch: the data before it is still good. */
 function trimQuery(query: PersistedQuery): PersistedQuery {
   const { data } = query.state;
-  const trimmedData = isInfiniteData(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-      }
-    : data;
+  const trimmedData = isInfiniteData(data) ? keepFirstPages(data) : data;
   return {
     ...query,
     state: {

@@ -5,14 +5,19 @@ import type { Membership } from '../api/types';
 import type { MemberSession } from '../session/memberSession';
 import { useSession } from '../session/sessionContext';
 import { useMe } from './me';
+import { getMessagesOptions } from './messages';
+import { getNewsOptions } from './news';
 import { getPlacementsOptions, getRankingsOptions } from './results';
 import { getEventListOptions } from './schedule';
 
-function prefetchClub({ api, queryClient }: MemberSession, { clubId, club }: Membership): void {
+function prefetchClub({ api, queryClient }: MemberSession, membership: Membership): void {
+  const { clubId, club } = membership;
   void queryClient.prefetchInfiniteQuery(
     getEventListOptions(api, clubId, 'tournament', 'upcoming'),
   );
   void queryClient.prefetchInfiniteQuery(getEventListOptions(api, clubId, 'cash', 'upcoming'));
+  void queryClient.prefetchInfiniteQuery(getNewsOptions(api, clubId));
+  void queryClient.prefetchInfiniteQuery(getMessagesOptions(api, membership));
   if (club.publishesRankings) {
     void queryClient.prefetchInfiniteQuery(getPlacementsOptions(api, clubId));
     void queryClient.prefetchInfiniteQuery(getRankingsOptions(api, { clubId, season: null }));

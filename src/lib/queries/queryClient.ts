@@ -31,8 +31,33 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** Refetches the queries under `queryKey`, discarding responses that were requested earlier. */
-export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+/**
+ * Refetches the queries under `queryKey`, discarding responses that were requested earlier. With
+ * `refetchType` 'active', a query that no screen shows is refetched when it is next shown.
+ */
+export async function refreshQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  refetchType: 'active' | 'all' = 'active',
+): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey, refetchType });
+}
+
+/**
+ * Changes a part of a query's data. It refetches only if a refetch was already due or in flight,
+ * since `setQueryData` would cancel the first and the second would undo the change.
+ */
+export function patchQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  const state = queryClient.getQueryState(queryKey);
+  if (!state) return;
+  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data), {
+    updatedAt: state.dataUpdatedAt,
+  });
+  const needsRefetch = state.isInvalidated || state.fetchStatus === 'fetching';
+  if (needsRefetch) void refreshQueries(queryClient, queryKey);
 }

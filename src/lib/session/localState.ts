@@ -9,6 +9,8 @@ export interface LocalState {
   isJoinStepPending: boolean;
   /** Unsent text, by thread ID. */
   drafts: Record<string, string>;
+  /** The ID of the last message that the member has read, by thread ID, until the server has it. */
+  unsentReadMarks: Record<string, string>;
   /** The tournament whose breaks the member wants alerts for. */
   breakAlert: { clubId: string; tournamentId: string } | null;
   hasSeenPushPrompt: boolean;
@@ -22,6 +24,7 @@ export function createLocalStateStore(storage: KeyValueStorage, profileId: strin
     selectedClubId: null,
     isJoinStepPending: false,
     drafts: {},
+    unsentReadMarks: {},
     breakAlert: null,
     hasSeenPushPrompt: false,
   });

@@ -5,7 +5,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
 import { CloverMark, Icon, IconTile, ListGroup, ListRow, Text } from '../../components/ui';
-import { useAppServices, useShowNotice } from '../../lib/appContext';
+import { useOpenUrl } from '../../components/useOpenUrl';
+import { useAppServices } from '../../lib/appContext';
 import { createStyles, radii, spacing } from '../../theme';
 
 const STATEMENTS = [
@@ -62,21 +63,13 @@ export function AboutScreen() {
 
 function ConfiguredLinks() {
   const { t } = useTranslation();
-  const { config, adapters } = useAppServices();
-  const showNotice = useShowNotice();
+  const { config } = useAppServices();
+  const openUrl = useOpenUrl();
   const links = LINKS.flatMap((link) => {
     const url = config[`${link.key}Url`];
     return url === null ? [] : [{ ...link, url }];
   });
   if (links.length === 0) return null;
-
-  function openLink(url: string) {
-    adapters.systemApps
-      .openUrl(url)
-      .catch(() =>
-        showNotice({ tone: 'error', title: t('account.about.linkFailed'), message: url }),
-      );
-  }
 
   return (
     <ListGroup>
@@ -87,7 +80,7 @@ function ConfiguredLinks() {
           icon={icon}
           title={t(`account.about.${key}`)}
           trailing={<Icon name="open-outline" size={18} />}
-          onPress={() => openLink(url)}
+          onPress={() => openUrl(url)}
         />
       ))}
     </ListGroup>

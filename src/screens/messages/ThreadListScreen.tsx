@@ -1,13 +1,64 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ClubHeader } from '../../components/ClubHeader';
+import { Header } from '../../components/Header';
+import { MembershipGate } from '../../components/MembershipGate';
+import { PlayerCodeButton } from '../../components/PlayerCodeButton';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/ui';
+import { useMe } from '../../lib/queries/me';
+import { useThreads, useUnreadCount } from '../../lib/queries/threads';
+import { useLocalState, useQueueEntries } from '../../lib/session/sessionContext';
+import { spacing } from '../../theme';
+import { ThreadListSkeleton } from './skeletons';
+import { ThreadRow } from './ThreadRow';
+import { buildThreadSummaries } from './threadSummaries';
 
 export function ThreadListScreen() {
   const { t } = useTranslation();
+  const hasClub = useMe().memberships.length > 0;
+  const count = useUnreadCount();
+
   return (
     <Screen>
-      <ClubHeader title={t('common.tabs.Messages')} />
+      <Header
+        title={t('common.tabs.Messages')}
+        overline={count > 0 ? t('messages.unreadCount', { count }) : t('messages.yourClubs')}
+        trailing={<PlayerCodeButton />}
+      />
+      {hasClub ? <ThreadList /> : <MembershipGate membership={null}>{() => null}</MembershipGate>}
     </Screen>
   );
 }
+
+function ThreadList() {
+  const { t } = useTranslation();
+  const { memberships } = useMe();
+  const threadsQuery = useThreads();
+  const entries = useQueueEntries();
+  const drafts = useLocalState((state) => state.drafts);
+
+  return (
+    <QueryContent
+      query={threadsQuery}
+      skeleton={<ThreadListSkeleton rowCount={memberships.length} />}
+    >
+      {(threads) => (
+        <ScrollContent onRefresh={threadsQuery.refetch}>
+          {buildThreadSummaries({ memberships, threads, entries, drafts }).map((summary) => (
+            <ThreadRow key={summary.membership.id} summary={summary} />
+          ))}
+          <Text variant="caption" color="textTertiary" align="center" style={styles.hint}>
+            {t('messages.listHint')}
+          </Text>
+        </ScrollContent>
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+});

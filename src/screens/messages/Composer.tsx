@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Gradient, Icon, Touchable } from '../../components/ui';
+import { createStyles, fontFamilies, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
+import { LengthCounter } from './LengthCounter';
+import { useComposerForm } from './useComposerForm';
+
+/** In UTF-16 units, and far above any valid message. It keeps a huge paste out of storage. */
+const MAX_DRAFT_LENGTH = 50_000;
+
+export function Composer({ threadId, onSent }: { threadId: string; onSent: () => void }) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const { body, setBody, canSend, send } = useComposerForm(threadId, onSent);
+
+  return (
+    <BottomBar>
+      <LengthCounter text={body} />
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          aria-label={t('messages.composer.label')}
+          placeholder={t('messages.composer.label')}
+          value={body}
+          onChangeText={setBody}
+          maxLength={MAX_DRAFT_LENGTH}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textTertiary}
+          cursorColor={colors.brand}
+          style={styles.input}
+        />
+        <Touchable
+          aria-label={t('messages.composer.send')}
+          disabled={!canSend}
+          onPress={() => send()}
+          style={styles.sendButton}
+        >
+          {canSend && <Gradient style={StyleSheet.absoluteFill} />}
+          <Icon name="arrow-up" size={24} color={canSend ? 'onGradient' : 'textTertiary'} />
+        </Touchable>
+      </View>
+    </BottomBar>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 126,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 13,
+    paddingBottom: 13,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+    color: colors.textPrimary,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    lineHeight: 20,
+  },
+  sendButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));
