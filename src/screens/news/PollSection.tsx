@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import type { Poll } from '../../lib/api/types';
+import type { WithPending } from '../../lib/write-queue/applyPending';
 import { spacing } from '../../theme';
 import { getPercentages } from './percentages';
 import { PollOption } from './PollOption';
 import { PollStatus } from './PollStatus';
 import { usePoll } from './usePoll';
 
-export function PollSection({ clubId, poll: storedPoll }: { clubId: string; poll: Poll }) {
-  const { poll, isClosed, selectedIndex, castVote } = usePoll(clubId, storedPoll);
+export function PollSection({ clubId, poll }: { clubId: string; poll: WithPending<Poll> }) {
+  const { isClosed, selectedIndex, castVote } = usePoll(clubId, poll);
   const percentages = poll.voteCounts && getPercentages(poll.voteCounts);
 
   return (

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
-import type { NewsPost } from '../../lib/api/types';
 import { spacing } from '../../theme';
 import { PollChip } from './PollChip';
 import { PollSection } from './PollSection';
 import { PostBody } from './PostBody';
 import { PostImage } from './PostImage';
+import type { FeedPost } from './useFeed';
 
 interface Props {
-  post: NewsPost;
+  post: FeedPost;
   isExpanded: boolean;
   onExpandedChange(isExpanded: boolean): void;
 }

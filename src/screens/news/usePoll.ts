@@ -5,19 +5,17 @@ import { useAdapters } from '../../lib/appContext';
 import { getNewsKey } from '../../lib/queries/news';
 import { refreshQueries } from '../../lib/queries/queryClient';
 import { useEnqueueWrite } from '../../lib/queries/useEnqueueWrite';
-import { useQueueEntries, useSession } from '../../lib/session/sessionContext';
-import { applyPendingVote } from '../../lib/write-queue/applyPending';
+import { useSession } from '../../lib/session/sessionContext';
 import { useHasPassed } from './useHasPassed';
 
 /** Covers the error in the estimate of the server's clock, which withholds counts until close. */
 const FINAL_RESULT_DELAY_MS = 1000;
 
-/** Returns `storedPoll` with the member's queued vote, and the function that votes. */
-export function usePoll(clubId: string, storedPoll: Poll) {
+/** Returns the state of `poll` as time passes, and the function that votes. */
+export function usePoll(clubId: string, poll: Poll) {
   const { haptics } = useAdapters();
   const { queryClient } = useSession();
   const enqueueWrite = useEnqueueWrite();
-  const poll = applyPendingVote(storedPoll, useQueueEntries());
   const isClosed = useHasPassed(poll.closesAt);
   // The tapped option is selected at once, while the vote is being written to storage.
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
@@ -37,5 +35,5 @@ export function usePoll(clubId: string, storedPoll: Poll) {
     setTappedIndex((index) => (index === optionIndex ? null : index));
   }
 
-  return { poll, isClosed, selectedIndex, castVote };
+  return { isClosed, selectedIndex, castVote };
 }

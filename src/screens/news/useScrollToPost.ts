@@ -3,9 +3,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
-import type { NewsPost } from '../../lib/api/types';
 import type { TabParamList } from '../../lib/routes';
 import { spacing } from '../../theme';
+import type { FeedPost } from './useFeed';
 
 type NewsTabProps = BottomTabScreenProps<TabParamList, 'News'>;
 
@@ -13,8 +13,8 @@ type NewsTabProps = BottomTabScreenProps<TabParamList, 'News'>;
  * Returns the ref of a list that scrolls, once, to the route's `postId`. It scrolls to the top when
  * that post is not among `posts`.
  */
-export function useScrollToPost(posts: NewsPost[], isFetching: boolean) {
-  const listRef = useRef<FlashListRef<NewsPost>>(null);
+export function useScrollToPost(posts: FeedPost[], isFetching: boolean) {
+  const listRef = useRef<FlashListRef<FeedPost>>(null);
   const navigation = useNavigation<NewsTabProps['navigation']>();
   const postId = useRoute<NewsTabProps['route']>().params?.postId;
   const index = posts.findIndex(({ id }) => id === postId);
