@@ -1,7 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import type { Application, Club, Me } from '../lib/api/types';
 import { bergenClub, buildPage, NOW } from './fixtures';
 import { press } from './interactions';
-import { TestApp } from './testApp';
+import { advanceTime, TestApp } from './testApp';
 
 export function buildApplication({
   club = bergenClub,
@@ -51,4 +53,12 @@ export async function launchOnMe(me: Partial<Me> = {}): Promise<TestApp> {
   await app.launch();
   await openMe();
   return app;
+}
+
+/** Presses Sign out on Me, then the button of its sheet. */
+export async function signOut(): Promise<void> {
+  await press('Sign out');
+  const confirmButton = screen.getAllByRole('button', { name: /^Sign out/ }).at(-1);
+  if (confirmButton) await fireEvent.press(confirmButton);
+  await advanceTime(0);
 }

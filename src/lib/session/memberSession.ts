@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 
-import type { Adapters, AppConfig, Unsubscribe } from '../../adapters/types';
+import type { Adapters, AppConfig, KeyValueStorage, Unsubscribe } from '../../adapters/types';
 import type { ApiError } from '../api/apiError';
 import { createApiClient } from '../api/client';
 import { sendWrite } from '../api/sendWrite';
@@ -58,8 +58,9 @@ export class MemberSession {
     this.profileId = profileId;
     this.token = credentials.token;
     this.serverTime = new ServerTime(storage);
-    this.localState = createLocalStateStore(storage, profileId);
-    this.cachePersistence = createCachePersistence(this.queryClient, storage, profileId);
+    const sessionStorage = this.createSessionStorage();
+    this.localState = createLocalStateStore(sessionStorage, profileId);
+    this.cachePersistence = createCachePersistence(this.queryClient, sessionStorage, profileId);
 
     this.api = createApiClient({
       ...connection,
@@ -158,6 +159,18 @@ export class MemberSession {
   async clearLocalWrites(): Promise<void> {
     this.localState.persist.clearStorage();
     await this.writeQueue.clear();
+  }
+
+  /** Drops writes after `stop`, so that a late response or a throttled save cannot undo a sign-out. */
+  private createSessionStorage(): KeyValueStorage {
+    const { storage } = this.adapters;
+    return {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      setItem: async (key, value) => {
+        if (!this.isStopped) await storage.setItem(key, value);
+      },
+    };
   }
 
   private enterForeground(): void {

@@ -56,6 +56,8 @@ export function ClubList({ clubs, relations, hasPosition, ...handlers }: Props) 
 
   return (
     <PagedList
+      // A new order starts at the top of the list.
+      key={hasPosition ? 'byDistance' : 'byName'}
       data={clubs}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '../../lib/api/types';
-import { launchOnMe, openMe } from '../../testing/accountApi';
+import { launchOnMe, openMe, signOut } from '../../testing/accountApi';
 import { buildMe, buildTournament } from '../../testing/fixtures';
 import { press } from '../../testing/interactions';
 import { serveSchedule } from '../../testing/scheduleApi';
@@ -82,8 +82,7 @@ describe('Download my data', () => {
     const response = Promise.withResolvers<Schemas['AccountExport']>();
     app.api.handle('get', '/me/export', () => response.promise);
     await press('Download my data');
-    await press('Sign out');
-    await press('Sign out');
+    await signOut();
 
     response.resolve(accountExport);
     await advanceTime(0);
@@ -96,8 +95,7 @@ describe('Sign out', () => {
   it('revokes the session and leads to Welcome', async () => {
     const app = await launchOnMe();
 
-    await press('Sign out');
-    await press('Sign out');
+    await signOut();
 
     expect(app.api.getRequests('post', '/auth/sign-out')).toMatchObject([
       { token: 'renewed-token' },
@@ -125,8 +123,7 @@ describe('Sign out', () => {
 
   it('works offline, and revokes the session once connected', async () => {
     const app = await launchWithUnsentWrite();
-    await press('Sign out');
-    await press('Sign out anyway');
+    await signOut();
     expect(screen.getByText(WELCOME_HEADING)).toBeOnTheScreen();
 
     await app.goOnline();
@@ -136,8 +133,7 @@ describe('Sign out', () => {
 
   it('discards the unsent write, also for the same profile', async () => {
     const app = await launchWithUnsentWrite();
-    await press('Sign out');
-    await press('Sign out anyway');
+    await signOut();
 
     await app.goOnline();
     await press('I already have an account');

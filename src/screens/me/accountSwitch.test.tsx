@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Membership, Profile, Schemas } from '../../lib/api/types';
-import { openMe } from '../../testing/accountApi';
+import { openMe, signOut } from '../../testing/accountApi';
 import {
   bergenClub,
   buildMe,
@@ -27,7 +27,7 @@ const secondMember = buildMe({
 async function launchWithRequestsInFlight() {
   const app = new TestApp();
   const setItem = jest.spyOn(app.adapters.storage, 'setItem');
-  const attendance = Promise.withResolvers<Schemas['Attendance']>();
+  const attendance = Promise.withResolvers<Schemas['AttendanceState']>();
   const profile = Promise.withResolvers<Profile>();
   const membership = Promise.withResolvers<Membership>();
   serveSchedule(app.api, { tournaments: [buildTournament()] });
@@ -62,11 +62,6 @@ async function launchWithRequestsInFlight() {
   }
 
   return { app, deliverResponses, readStoredValues };
-}
-
-async function signOut() {
-  await press('Sign out');
-  await press('Sign out anyway');
 }
 
 async function switchToSecondMember(app: TestApp) {
@@ -124,6 +119,6 @@ describe('A sign-out', () => {
 
     await switchToSecondMember(app);
 
-    expect(firstSocket.readyState).toBe(WebSocket.CLOSED);
+    expect(firstSocket.state).toBe('closed');
   });
 });
