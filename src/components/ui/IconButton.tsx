@@ -25,7 +25,7 @@ export function IconButton({ icon, label, onPress, variant = 'onGradient' }: Pro
       style={[
         styles.button,
         isFloating
-          ? { backgroundColor: colors.surface, boxShadow: shadows.raised }
+          ? [styles.floating, { backgroundColor: colors.surface, borderColor: colors.outline }]
           : { backgroundColor: colors.gradientOverlay },
       ]}
     >
@@ -42,4 +42,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
+  floating: { borderWidth: 1, boxShadow: shadows.raised },
 });

@@ -61,7 +61,10 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.control },
   onGradientTrack: { backgroundColor: colors.gradientInset },
-  floatingTrack: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  floatingTrack: {
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.outline}, ${shadows.raised}`,
+  },
   slider: { position: 'absolute', top: 0, bottom: 0, padding: spacing.xs },
   thumb: { flex: 1, borderRadius: radii.control - spacing.xs },
   onGradientThumb: { backgroundColor: colors.white },

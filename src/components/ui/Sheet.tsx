@@ -111,7 +111,8 @@ function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <Text role="heading" variant="heading">
+              {/* The title does not scroll, so it must leave room for the content and the keyboard. */}
+              <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
             </View>

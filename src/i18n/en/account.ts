@@ -16,6 +16,7 @@ export const account = {
     leaveSuspendedMessage:
       "The pause stays in place after you leave. You can't join again until the club lifts it.",
     left: "You've left {{club}}",
+    messages: 'Messages from this club',
     yourNote: 'Your note',
     withdraw: 'Withdraw application',
     withdrawTitle: 'Withdraw your application?',
@@ -23,6 +24,7 @@ export const account = {
     withdrawn: 'Application withdrawn',
   },
   profile: {
+    birthDate: "{{date}}. Your clubs don't see it.",
     saved: 'Profile saved',
     discardTitle: 'Discard your changes?',
     discardMessage: "What you've typed hasn't been saved.",

@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   quotedNickname: '«{{nickname}}»',
   editProfile: 'Rediger profil',
-  playerCodeHint: 'Vis den i døra. Virker uten nett.',
+  playerCodeHint: 'Vis den ved buy-in. Virker uten nett.',
   myClubs: 'Mine klubber',
   joinFirstClub: 'Bli med i en klubb',
   results: 'Resultater',
@@ -18,6 +18,7 @@ export const account: typeof english = {
     leaveSuspendedMessage:
       'Pausen gjelder også etter at du har forlatt klubben. Du kan ikke bli med igjen før klubben opphever den.',
     left: 'Du har forlatt {{club}}',
+    messages: 'Meldinger fra klubben',
     yourNote: 'Din hilsen',
     withdraw: 'Trekk søknaden',
     withdrawTitle: 'Trekke søknaden?',
@@ -25,6 +26,7 @@ export const account: typeof english = {
     withdrawn: 'Søknaden er trukket',
   },
   profile: {
+    birthDate: '{{date}}. Klubbene ser den ikke.',
     saved: 'Profilen er lagret',
     discardTitle: 'Forkaste endringene?',
     discardMessage: 'Det du har skrevet, er ikke lagret.',

@@ -26,8 +26,8 @@ export function ApplicationForm({ club, form, onSent }: Props) {
   const applyToClub = useApplyToClub();
 
   function validateLength(note: string) {
-    const isValid = countCharacters(note) <= MAX_NOTE_LENGTH;
-    return isValid || t('finder.noteTooLong', { max: MAX_NOTE_LENGTH });
+    const length = countCharacters(note);
+    return length <= MAX_NOTE_LENGTH || t('finder.noteTooLong', { length, max: MAX_NOTE_LENGTH });
   }
 
   function handleSuccess() {

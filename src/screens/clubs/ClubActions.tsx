@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubRelationSummary } from '../../components/ClubRelationStatus';
 import { OpenClubButton } from '../../components/OpenClubButton';
-import { Button } from '../../components/ui';
+import { Button, ListGroup } from '../../components/ui';
 import type { ClubRelation } from '../../lib/clubRelations';
 
 export function canApply(relation: ClubRelation | null): boolean {
@@ -20,7 +20,11 @@ export function ClubActions({ relation, onApply, onOpenClub }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      {relation && <ClubRelationSummary relation={relation} />}
+      {relation && (
+        <ListGroup>
+          <ClubRelationSummary relation={relation} />
+        </ListGroup>
+      )}
       {relation?.status === 'active' ? (
         <OpenClubButton clubId={relation.club.id} onOpen={onOpenClub} />
       ) : (

@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
 import { IconTile, Text, useAnnouncement } from '../../components/ui';
@@ -9,21 +11,41 @@ import { ClubActions } from './ClubActions';
 import { ClubLocation } from './ClubLocation';
 import type { FinderClub } from './distance';
 
+const MAX_LARGE_NAME_LENGTH = 30;
+
 interface Props {
   club: FinderClub;
   relation: ClubRelation | null;
   onApply: () => void;
+  /** Called for Android's back button. */
+  onClose: () => void;
 }
 
 /** The map's panel for the selected pin. */
-export function ClubCard({ club, relation, onApply }: Props) {
+export function ClubCard({ club, relation, onApply, onClose }: Props) {
   useAnnouncement(club.name);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
   return (
     <>
       <View style={[styles.row, styles.identity]}>
         <ClubLogo club={club} size={52} />
         <View style={styles.text}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant={club.name.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'heading'}
+            weight="bold"
+            maxFontSizeMultiplier={1.4}
+          >
             {club.name}
           </Text>
           <ClubLocation club={club} />

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStatusBarStyle } from 'expo-status-bar';
+import { BackHandler, Platform } from 'react-native';
 
 import type { ClubMapProps } from '../../adapters/types';
 import { serveListedClubs } from '../../testing/accountApi';
@@ -19,6 +20,8 @@ const tromsoClub = buildClub({
   lat: 69.65,
   lng: 18.96,
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 function createApp() {
   const app = new TestApp({ memberships: [] });
@@ -58,6 +61,32 @@ describe('Club finder', () => {
     expect(screen.getByRole('heading', { name: 'Bergen Kortklubb' })).toBeOnTheScreen();
     expect(screen.getByText('Bergen')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+  });
+
+  it('closes the card for a tap outside the pins', async () => {
+    const app = createApp();
+    const ClubMap = jest.fn((_props: ClubMapProps) => null);
+    app.adapters.ClubMap = ClubMap;
+    await launchOnFinder(app);
+    await act(() => ClubMap.mock.lastCall?.[0].onSelectPin('bergen'));
+
+    await act(() => ClubMap.mock.lastCall?.[0].onSelectPin(null));
+
+    expect(screen.queryByText('Bergen Kortklubb')).toBeNull();
+  });
+
+  it("closes the card before the screen for Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchOnFinder();
+    await press('Bergen Kortklubb, Bergen');
+
+    // Android calls the newest listener first, and stops at one that returns true.
+    const listener = addEventListener.mock.lastCall?.[1];
+    const isHandled = await act(() => listener?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByText('3 clubs')).toBeOnTheScreen();
   });
 
   it('switches to a list of the same clubs', async () => {
@@ -201,7 +230,7 @@ describe("The member's position", () => {
     jest.mocked(app.adapters.location.requestPermission).mockResolvedValue('denied');
 
     await press(LOCATE);
-    await press('Open Settings');
+    await press('Open settings');
 
     expect(app.adapters.systemApps.openSettings).toHaveBeenCalledTimes(1);
   });

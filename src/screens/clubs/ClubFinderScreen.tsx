@@ -11,7 +11,7 @@ import { useListedClubs } from '../../lib/queries/listedClubs';
 import { useMe } from '../../lib/queries/me';
 import type { ScreenProps } from '../../lib/routes';
 import { ClubCard, MapHint } from './ClubCard';
-import { ClubList } from './ClubList';
+import { ClubList, ClubListSkeleton } from './ClubList';
 import { ClubSheet } from './ClubSheet';
 import { orderByDistance } from './distance';
 import { FinderMap } from './FinderMap';
@@ -63,13 +63,18 @@ export function ClubFinderScreen({ route }: ScreenProps<'ClubFinder'>) {
         >
           <StatusBanner query={clubsQuery} isRounded />
           {club ? (
-            <ClubCard club={club} relation={relation} onApply={() => openClubSheet(club.id)} />
+            <ClubCard
+              club={club}
+              relation={relation}
+              onApply={() => openClubSheet(club.id)}
+              onClose={() => setSelectedClubId(null)}
+            />
           ) : (
             <MapHint clubCount={clubs.length} />
           )}
         </FinderMap>
       ) : (
-        <QueryContent query={clubsQuery}>
+        <QueryContent query={clubsQuery} skeleton={<ClubListSkeleton />}>
           {() => (
             <ClubList
               clubs={clubs}

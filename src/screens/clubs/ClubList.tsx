@@ -13,13 +13,17 @@ import {
   ListGroup,
   ListRow,
   SectionLabel,
+  SkeletonShape,
   StateMessage,
   Text,
 } from '../../components/ui';
 import { findClubRelation, type ClubRelation } from '../../lib/clubRelations';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { ClubLocation } from './ClubLocation';
 import type { FinderClub } from './distance';
+
+const LOGO_SIZE = 48;
+const SKELETON_ROW_COUNT = 6;
 
 interface Props {
   clubs: FinderClub[];
@@ -82,7 +86,7 @@ interface RowProps {
 function ClubRow({ club, relation, onPress }: RowProps) {
   return (
     <Card onPress={onPress} style={styles.row}>
-      <ClubLogo club={club} size={48} />
+      <ClubLogo club={club} size={LOGO_SIZE} />
       <View style={styles.text}>
         <Text variant="cardTitle">{club.name}</Text>
         <ClubLocation club={club} />
@@ -91,6 +95,18 @@ function ClubRow({ club, relation, onPress }: RowProps) {
       <Icon name="chevron-forward" size={18} />
     </Card>
   );
+}
+
+export function ClubListSkeleton() {
+  return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+    <Card key={index} style={styles.row}>
+      <SkeletonShape width={LOGO_SIZE} height={LOGO_SIZE} radius={radii.full} />
+      <View style={[styles.text, styles.skeletonText]}>
+        <SkeletonShape width="70%" height={16} />
+        <SkeletonShape width="40%" height={12} />
+      </View>
+    </Card>
+  ));
 }
 
 function NoListedClubs({ onRefresh }: Pick<Props, 'onRefresh'>) {
@@ -117,4 +133,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  skeletonText: { gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { ClubRelationSummary } from '../../components/ClubRelationStatus';
-import { Sheet } from '../../components/ui';
+import { ListGroup, Sheet } from '../../components/ui';
 import type { ClubRelation } from '../../lib/clubRelations';
 import { ApplicationForm, useApplicationForm } from './ApplicationForm';
 import { canApply, ClubActions } from './ClubActions';
@@ -24,7 +24,11 @@ export function ClubSheet({ club, relation, isOpen, onClose }: Props) {
       <ClubLocation club={club} />
       {canApply(relation) ? (
         <>
-          {relation && <ClubRelationSummary relation={relation} />}
+          {relation && (
+            <ListGroup>
+              <ClubRelationSummary relation={relation} />
+            </ListGroup>
+          )}
           <ApplicationForm club={club} form={form} onSent={onClose} />
         </>
       ) : (

@@ -62,7 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
+    boxShadow: `0 0 0 1px ${colors.outline}, ${shadows.raised}`,
   },
   content: { gap: spacing.md, padding: spacing.xl },
 }));

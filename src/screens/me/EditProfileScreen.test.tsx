@@ -24,6 +24,12 @@ describe('Edit profile', () => {
     expect(screen.getByRole('heading', { name: 'Ingrid Berg' })).toBeOnTheScreen();
   });
 
+  it('shows the date of birth', async () => {
+    await launchOnEditProfile();
+
+    expect(screen.getByText(/14 March 1991/)).toBeOnTheScreen();
+  });
+
   it('removes a nickname that was cleared', async () => {
     const app = await launchOnEditProfile();
 

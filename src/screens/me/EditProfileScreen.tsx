@@ -1,4 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -7,14 +8,18 @@ import { ProfileForm, useProfileForm } from '../../components/ProfileForm';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
-import { Card, Confirmation, Sheet } from '../../components/ui';
+import { Card, Confirmation, ListGroup, ListRow, Sheet } from '../../components/ui';
+import { useFormatters } from '../../i18n/format';
 import { useShowNotice } from '../../lib/appContext';
+import { useMe } from '../../lib/queries/me';
 import type { ScreenProps } from '../../lib/routes';
 import { spacing } from '../../theme';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const showNotice = useShowNotice();
+  const { formatDate } = useFormatters();
+  const { birthDate } = useMe().profile;
   const form = useProfileForm();
   const { isDirty } = form.formState;
   const [isSaved, setIsSaved] = useState(false);
@@ -43,6 +48,15 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         <Card style={styles.card}>
           <ProfileForm form={form} submitLabel={t('common.save')} onSaved={handleSaved} />
         </Card>
+        <ListGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('onboarding.birthDate')}
+            subtitle={t('account.profile.birthDate', {
+              date: formatDate(parseISO(birthDate), 'dayMonthYear'),
+            })}
+          />
+        </ListGroup>
       </ScrollContent>
       <Sheet
         isOpen={blockedAction !== null}

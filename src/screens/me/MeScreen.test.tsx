@@ -79,14 +79,14 @@ describe('Language and appearance', () => {
   it('changes the language at once', async () => {
     await launchOnPreferences();
 
-    await press('Norsk bokmål', 'radio');
+    await press(/Norsk bokmål/, 'radio');
 
     expect(screen.getByRole('heading', { name: 'Språk og utseende' })).toBeOnTheScreen();
   });
 
   it('keeps the language after a restart', async () => {
     const app = await launchOnPreferences();
-    await press('Norsk bokmål', 'radio');
+    await press(/Norsk bokmål/, 'radio');
 
     await app.restart();
 

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ClubRelationSummary } from '../../components/ClubRelationStatus';
-import { OpenClubButton } from '../../components/OpenClubButton';
-import { Button, Sheet, Text } from '../../components/ui';
+import { Sheet } from '../../components/ui';
 import type { Application, Membership } from '../../lib/api/types';
 import type { ClubRelation } from '../../lib/clubRelations';
 import { useWithdrawApplication } from '../../lib/queries/applications';
 import { useLeaveClub } from '../../lib/queries/memberships';
-import { spacing } from '../../theme';
 import { MutationConfirmation } from './MutationConfirmation';
+import { MyClubDetails } from './MyClubDetails';
 
 interface Props {
   relation: ClubRelation;
@@ -34,8 +30,7 @@ export function MyClubSheet({ relation, isOpen, onClose }: Props) {
   if (statusToEnd !== relation.status) {
     return (
       <Sheet isOpen={isOpen} title={clubName} onClose={onClose}>
-        <ClubRelationSummary relation={relation} />
-        <RelationActions
+        <MyClubDetails
           relation={relation}
           onEnd={() => setStatusToEnd(relation.status)}
           onClose={onClose}
@@ -55,46 +50,6 @@ export function MyClubSheet({ relation, isOpen, onClose }: Props) {
     <Sheet isOpen={isOpen} title={t('account.club.withdrawTitle')} onClose={onClose}>
       <WithdrawConfirmation application={relation.application} onClose={onClose} />
     </Sheet>
-  );
-}
-
-function RelationActions({ relation, onEnd, onClose }: Omit<Props, 'isOpen'> & { onEnd(): void }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { club } = relation;
-
-  if ('membership' in relation) {
-    return (
-      <>
-        {relation.status === 'active' && <OpenClubButton clubId={club.id} onOpen={onClose} />}
-        <Button label={t('account.club.leave')} variant="destructive" onPress={onEnd} />
-      </>
-    );
-  }
-
-  function applyAgain() {
-    onClose();
-    navigation.navigate('ClubFinder', { clubId: club.id });
-  }
-
-  const { note } = relation.application;
-  return (
-    <>
-      {note !== null && (
-        <View accessible style={styles.note}>
-          <Text variant="overline" color="textTertiary">
-            {t('account.club.yourNote')}
-          </Text>
-          <Text color="textSecondary">{note}</Text>
-        </View>
-      )}
-      {relation.status === 'pending' && (
-        <Button label={t('account.club.withdraw')} variant="destructive" onPress={onEnd} />
-      )}
-      {relation.status === 'rejected' && club.listedOnMap && (
-        <Button label={t('finder.applyAgain')} variant="secondary" onPress={applyAgain} />
-      )}
-    </>
   );
 }
 
@@ -125,5 +80,3 @@ function WithdrawConfirmation(props: { application: Application; onClose(): void
     />
   );
 }
-
-const styles = StyleSheet.create({ note: { gap: spacing.xs, padding: spacing.xs } });

@@ -76,6 +76,17 @@ describe('My clubs', () => {
     expect(screen.getByRole('tab', { name: 'Schedule' })).toBeSelected();
   });
 
+  it('leads a suspended member to the conversation, to mute or report it', async () => {
+    await launchOnMe({ memberships: [buildMembership({ club: bergenClub, status: 'suspended' })] });
+    await press(/Bergen Kortklubb/);
+
+    await press('Messages from this club');
+    await advanceTime(SHEET_CLOSE_MS);
+
+    expect(screen.getByRole('heading', { name: 'Bergen Kortklubb' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+
   it('leads from a rejection to that club in the finder', async () => {
     const app = await launchOnMe({ applications: [rejection] });
     app.api.handle('get', '/clubs', () => buildPage([bergenClub]));

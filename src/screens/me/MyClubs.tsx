@@ -15,7 +15,7 @@ import {
 } from '../../lib/clubRelations';
 import { useMe } from '../../lib/queries/me';
 import { useSession } from '../../lib/session/sessionContext';
-import { spacing } from '../../theme';
+import { spacing, ThemeProvider } from '../../theme';
 import { MyClubSheet } from './MyClubSheet';
 
 /** A member cannot remove a rejected application, so it leaves the list by itself. */
@@ -61,11 +61,13 @@ export function MyClubs() {
         />
       </ListGroup>
       {pressedRelation && (
-        <MyClubSheet
-          relation={liveRelation ?? pressedRelation}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <ThemeProvider brandColor={pressedRelation.club.brandColor}>
+          <MyClubSheet
+            relation={liveRelation ?? pressedRelation}
+            isOpen={isSheetOpen}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        </ThemeProvider>
       )}
     </>
   );

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
-import { ListGroup, RadioRow, SectionLabel } from '../../components/ui';
+import { IconTile, ListGroup, RadioRow, SectionLabel, Text } from '../../components/ui';
+import type { Language } from '../../i18n/language';
 import { useAppServices, usePreference } from '../../lib/appContext';
+import { createStyles } from '../../theme';
 
 const LANGUAGES = ['system', 'en', 'nb'] as const;
 
@@ -30,6 +32,13 @@ export function PreferencesScreen() {
           {LANGUAGES.map((value) => (
             <RadioRow
               key={value}
+              leading={
+                value === 'system' ? (
+                  <IconTile icon="phone-portrait-outline" />
+                ) : (
+                  <LanguageTile language={value} />
+                )
+              }
               title={t(`account.preferences.languages.${value}`)}
               isSelected={value === language}
               onPress={() => preferences.setState({ language: value })}
@@ -65,3 +74,26 @@ function RadioGroup({ label, children }: { label: string; children: ReactNode })
     </>
   );
 }
+
+/** A language's code, in the shape of an `IconTile`. */
+function LanguageTile({ language }: { language: Language }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.tile}>
+      <Text variant="caption" weight="bold" color="brand" allowFontScaling={false}>
+        {language.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 11,
+    backgroundColor: colors.brandContainer,
+  },
+}));
