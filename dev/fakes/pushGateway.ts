@@ -51,6 +51,7 @@ export function createFakePushGateway(
       registeredToken = token;
       if (!isPolling) void pollPushes();
     },
+    dismissAll: async () => center.dismiss(),
     onReceive: center.subscribe,
   };
 }

@@ -66,6 +66,8 @@ export interface PushGateway {
   getDeviceToken(): Promise<DeviceToken>;
   /** Starts presenting and reporting the notifications that are sent to `token`. */
   register(token: string): Promise<void>;
+  /** Removes the app's delivered notifications from the lock screen and the notification list. */
+  dismissAll(): Promise<void>;
   /** Also reports the tap that launched the app, once. */
   onReceive(handler: (notification: PushNotification) => void): Unsubscribe;
 }

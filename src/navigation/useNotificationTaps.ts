@@ -23,10 +23,11 @@ function navigateToTarget(navigation: HomeNavigation, { clubId, target, targetId
       });
       break;
     case 'news':
-      navigation.popTo('Home', { screen: 'News' });
+      navigation.popTo('Home', { screen: 'News', params: { postId: targetId ?? undefined } });
       break;
     case 'thread':
       navigation.popTo('Home', { screen: 'Messages' });
+      navigation.navigate('Thread', { clubId });
       break;
     case 'results':
       navigation.popTo('Home', { screen: 'Me' });
@@ -54,7 +55,7 @@ export function useNotificationTaps(): void {
   const selectClub = useSelectClub();
   const showNotice = useShowNotice();
 
-  /** Asks the server before it says no: the club may have approved the member since the last launch. */
+  /** Asks the server about a club that is not cached, which may just have approved the member. */
   async function checkMembership(clubId: string): Promise<boolean> {
     const isMember = (me: Me) => me.memberships.some((other) => other.clubId === clubId);
     if (isMember(cachedMe)) return true;

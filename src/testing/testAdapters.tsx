@@ -29,6 +29,7 @@ function TestClubMap({ pins, onSelectPin }: ClubMapProps) {
 export function createTestDevice() {
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const pushHandlers = new Set<(notification: PushNotification) => void>();
+  const unreportedTaps: PushNotification[] = [];
   let hasNetwork = true;
   const mockAction = () => jest.fn(async () => undefined);
 
@@ -49,8 +50,10 @@ export function createTestDevice() {
       setChannels: mockAction(),
       getDeviceToken: jest.fn(async () => ({ token: 'device-token', platform: 'ios' as const })),
       register: mockAction(),
+      dismissAll: mockAction(),
       onReceive(handler) {
         pushHandlers.add(handler);
+        unreportedTaps.splice(0).forEach(handler);
         return () => pushHandlers.delete(handler);
       },
     },
@@ -84,7 +87,9 @@ export function createTestDevice() {
       hasNetwork = isConnected;
       for (const listener of networkListeners) listener(isConnected);
     },
+    /** A tap with no subscriber is the one that launches the app, and goes to the first one. */
     emitPush(notification: PushNotification) {
+      if (notification.isOpened && pushHandlers.size === 0) unreportedTaps.push(notification);
       for (const handler of pushHandlers) handler(notification);
     },
   };

@@ -47,6 +47,8 @@ export const pushGateway: PushGateway = {
   // The system already routes the token's notifications to the app.
   register: async () => enableForegroundNotifications(),
 
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   onReceive(handler) {
     function reportNotification(notification: Notifications.Notification, isOpened: boolean) {
       const parsed = parseNotification(notification, isOpened);

@@ -6,10 +6,12 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy'> {
   title: string;
   subtitle?: string;
+  /** Left out when the text is large, which needs the width. */
   icon?: IconName;
   /** Shown in place of the `icon` tile. */
   leading?: ReactNode;
@@ -29,9 +31,10 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  const hasIcon = !useIsTextLarge() && icon !== undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} />)}
+      {leading ?? (hasIcon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} />)}
       <View style={styles.text}>
         <Text weight="semibold" color={isDestructive ? 'error' : 'textPrimary'}>
           {title}

@@ -26,4 +26,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useIsTextLarge } from './useIsTextLarge';
 export { Watermark } from './Watermark';

@@ -10,7 +10,7 @@ export const notifications = {
   },
   descriptions: {
     schedule: 'New events, changes, reminders and your results',
-    live: "When a tournament you're coming to starts",
+    live: 'When your tournament starts',
     news: 'New posts and polls',
     messages: 'When a club writes to you',
     application: 'When a club answers your application',

@@ -11,7 +11,7 @@ export const notifications: typeof english = {
   },
   descriptions: {
     schedule: 'Nytt i programmet, endringer, påminnelser og resultatene dine',
-    live: 'Når en turnering du skal på, starter',
+    live: 'Når turneringen din starter',
     news: 'Nye innlegg og avstemninger',
     messages: 'Når en klubb skriver til deg',
     application: 'Når en klubb svarer på søknaden din',

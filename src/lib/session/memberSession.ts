@@ -150,6 +150,7 @@ export class MemberSession {
     await Promise.allSettled([
       this.cachePersistence.remove(),
       this.adapters.localNotifications.replaceAll([]),
+      this.adapters.push.dismissAll(),
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
     ]);

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Text } from '../../components/ui';
+import { Button, Icon, Text, useIsTextLarge } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { RankingPage, SeasonReference } from '../../lib/queries/results';
 import { spacing } from '../../theme';
 import { LeaderboardRow } from './LeaderboardRow';
-
-const LARGE_FONT_SCALE = 1.3;
 
 /** The first rows and the member's own: few enough that it shows without scrolling. */
 export function LeaderboardPreview({
@@ -18,7 +16,7 @@ export function LeaderboardPreview({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
-  const rowCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 4;
+  const rowCount = useIsTextLarge() ? 1 : 4;
   const { items, myRow, nextRankRow, totalCount } = page;
 
   if (totalCount === 0) {
@@ -37,17 +35,15 @@ export function LeaderboardPreview({
         {topRows.map((row) => (
           <LeaderboardRow key={row.index} row={row} nextRankRow={nextRankRow} />
         ))}
-        {isMyRowBelow && (
-          <>
-            <View style={styles.ellipsis}>
-              <Icon name="ellipsis-vertical" size={14} />
-            </View>
-            <LeaderboardRow row={myRow} nextRankRow={nextRankRow} />
-          </>
+        {isMyRowBelow && topRows.length > 0 && (
+          <View style={styles.ellipsis}>
+            <Icon name="ellipsis-vertical" size={14} />
+          </View>
         )}
+        {isMyRowBelow && <LeaderboardRow row={myRow} nextRankRow={nextRankRow} />}
       </View>
       {myRow === null && (
-        <Text variant="caption" color="textTertiary" style={styles.message}>
+        <Text variant="caption" color="textTertiary" style={styles.footnote}>
           {t('results.notRanked')}
         </Text>
       )}
@@ -64,7 +60,8 @@ export function LeaderboardPreview({
 }
 
 const styles = StyleSheet.create({
-  message: { padding: spacing.sm },
+  message: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  footnote: { padding: spacing.sm },
   ellipsis: { paddingLeft: spacing.lg, paddingBottom: spacing.xs },
   showAll: { marginBottom: -spacing.xs },
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { RankingRow } from '../../lib/api/types';
-import { createStyles, radii, spacing } from '../../theme';
-import { RankBadge } from './RankBadge';
+import { spacing } from '../../theme';
+import { RankedRow } from './RankedRow';
 
 interface Props {
   row: RankingRow;
@@ -16,7 +16,6 @@ interface Props {
 export function LeaderboardRow({ row, nextRankRow }: Props) {
   const { t } = useTranslation();
   const { formatNumber, formatOrdinal } = useFormatters();
-  const styles = useStyles();
 
   function describeGap(): string | null {
     if (!nextRankRow) return row.rank === 1 ? t('results.leading') : null;
@@ -34,39 +33,46 @@ export function LeaderboardRow({ row, nextRankRow }: Props) {
   const label = t('results.rowLabel', { ordinal: formatOrdinal(row.rank), name, points });
 
   return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={gapText === null ? label : `${label}, ${gapText}`}
-      style={[styles.row, row.isMe && styles.highlighted]}
+    <RankedRow
+      rank={row.rank}
+      isMe={row.isMe}
+      label={gapText === null ? label : `${label}, ${gapText}`}
+      figures={
+        <Text weight="semibold" isTabular>
+          {points}
+        </Text>
+      }
     >
-      <RankBadge rank={row.rank} isMe={row.isMe} />
-      <Text
-        weight={isAnonymous ? 'regular' : 'semibold'}
-        color={isAnonymous ? 'textTertiary' : 'textPrimary'}
-        numberOfLines={row.isMe ? undefined : 2}
-        style={styles.name}
-      >
-        {name}
-        {gapText !== null && <Text variant="caption" color="textSecondary">{` · ${gapText}`}</Text>}
-      </Text>
-      <Text weight="semibold" isTabular maxFontSizeMultiplier={1.5}>
-        {points}
-      </Text>
-    </View>
+      <View style={styles.phrases}>
+        <Text
+          weight={isAnonymous ? 'regular' : 'semibold'}
+          color={isAnonymous ? 'textTertiary' : 'textPrimary'}
+          numberOfLines={2}
+          style={styles.phrase}
+        >
+          {name}
+        </Text>
+        {gapText !== null && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.5}
+            style={styles.phrase}
+          >
+            {gapText}
+          </Text>
+        )}
+      </View>
+    </RankedRow>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: {
-    minHeight: 44,
+const styles = StyleSheet.create({
+  phrases: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
   },
-  highlighted: { backgroundColor: colors.brandContainer },
-  name: { flex: 1 },
-}));
+  phrase: { maxWidth: '100%' },
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { PagedList } from '../../components/PagedList';
@@ -48,7 +49,7 @@ function Leaderboard(reference: SeasonReference) {
               </CardSegment>
             )}
             ListHeaderComponent={season ? <SectionLabel label={formatSeason(t, season)} /> : null}
-            ListHeaderComponentStyle={{ marginBottom: spacing.md }}
+            ListHeaderComponentStyle={styles.listHeader}
             ListEmptyComponent={
               <StateMessage
                 icon="podium-outline"
@@ -64,9 +65,17 @@ function Leaderboard(reference: SeasonReference) {
       </QueryContent>
       {myRow && (
         <BottomBar>
-          <LeaderboardRow row={myRow} nextRankRow={nextRankRow} />
+          <View style={styles.myRow}>
+            <LeaderboardRow row={myRow} nextRankRow={nextRankRow} />
+          </View>
         </BottomBar>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { marginBottom: spacing.md },
+  // Aligns the row with those inside the card, which has a border of 1.
+  myRow: { paddingHorizontal: spacing.sm + 1 },
+});

@@ -102,7 +102,7 @@ function TrendPlot({ points, width }: { points: TrendPoint[]; width: number }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.sm },
+  chart: { gap: spacing.sm, marginTop: -spacing.xs },
   body: { height: PLOT_HEIGHT, flexDirection: 'row', gap: spacing.xs },
   axis: { minWidth: 30, justifyContent: 'space-between' },
   plot: { flex: 1 },

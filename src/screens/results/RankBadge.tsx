@@ -16,7 +16,7 @@ function getBadgeColors(rank: number, isMe: boolean): { text: ColorName; fill: C
 }
 
 /** A rank or a position in a circle, which widens for a long number. */
-export function RankBadge({ rank, isMe = false }: { rank: number; isMe?: boolean }) {
+export function RankBadge({ rank, isMe }: { rank: number; isMe: boolean }) {
   const { colors } = useTheme();
   const { text, fill } = getBadgeColors(rank, isMe);
   return (

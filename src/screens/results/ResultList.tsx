@@ -94,5 +94,5 @@ function NoResultsMessage({ onRefresh }: { onRefresh: () => Promise<unknown> }) 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  introduction: { gap: spacing.xxs, padding: spacing.sm },
+  introduction: { gap: spacing.sm, padding: spacing.sm },
 });

@@ -15,9 +15,7 @@ export function ResultStats(reference: SeasonReference) {
   const rank = myRow
     ? t('results.rankOfTotal', { rank: formatNumber(myRow.rank), total: formatNumber(totalCount) })
     : NO_VALUE;
-  const bestFinish = bestPosition
-    ? t('results.finish', { ordinal: formatOrdinal(bestPosition) })
-    : NO_VALUE;
+  const bestFinish = bestPosition ? formatOrdinal(bestPosition) : NO_VALUE;
   return (
     <StatTileRow>
       <StatTile label={t('results.rank')} value={rank} />
