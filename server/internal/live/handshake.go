@@ -3,6 +3,7 @@ package live
 import (
 	"context"
 	"errors"
+	"math/rand/v2"
 	"net/http"
 	"slices"
 	"strings"
@@ -68,10 +69,7 @@ func (h *Hub) ServeSocket(w http.ResponseWriter, r *http.Request) error {
 		}
 		h.sockets.remove(s, closeCode)
 	}
-	go func() {
-		defer h.sockets.writers.Done()
-		s.writeEvents(openingFrames)
-	}()
+	go s.writeFrames(openingFrames)
 	go func() {
 		s.discardInput()
 		h.sockets.remove(s, websocket.CloseNormalClosure)
@@ -91,7 +89,8 @@ func (h *Hub) registerSocket(conn *websocket.Conn, r *http.Request) (*socket, er
 		sessionID:  session.ID,
 		profileID:  session.ProfileID,
 		clubAccess: map[scalar.ID]bool{},
-		sendQueue:  make(chan *websocket.PreparedMessage, sendQueueLength),
+		// A random phase spreads the heartbeats of sockets that connect together.
+		nextHeartbeatAt: time.Now().Add(rand.N(h.options.HeartbeatInterval)),
 	}
 	if text := r.URL.Query().Get("tournamentId"); text != "" {
 		if s.tournamentID, err = scalar.ParseID(text); err != nil {

@@ -52,7 +52,7 @@ func (h *Hub) CountSockets() int { return h.sockets.countSockets() }
 // Run relays events and sends heartbeats until ctx ends. It returns once every socket is closed.
 func (h *Hub) Run(ctx context.Context) {
 	var heartbeats sync.WaitGroup
-	heartbeats.Go(func() { runPeriodically(ctx, h.options.HeartbeatInterval, h.sendHeartbeat) })
+	heartbeats.Go(func() { runPeriodically(ctx, h.options.HeartbeatInterval/heartbeatBatchCount, h.sendDueHeartbeats) })
 	for ctx.Err() == nil {
 		err := h.relayEvents(ctx)
 		// Without the subscription, sockets would miss clock updates and revocations.
@@ -66,7 +66,7 @@ func (h *Hub) Run(ctx context.Context) {
 		}
 	}
 	heartbeats.Wait()
-	h.sockets.writers.Wait()
+	h.sockets.connections.Wait()
 }
 
 // relayEvents returns at the first failure. PubSub.Channel would hide it by reconnecting.
@@ -100,25 +100,6 @@ func (h *Hub) relayEvents(ctx context.Context) error {
 			h.sockets.apply(message, h.prepareFrame(message.EventType, message.EventData))
 		}
 	}
-}
-
-// sendHeartbeat first resends the running clocks, which repairs a lost event. If they cannot be read
-// it sends nothing, so the app stops showing its clock as live.
-func (h *Hub) sendHeartbeat(ctx context.Context) {
-	queryContext, cancel := context.WithTimeout(ctx, queryTimeout)
-	defer cancel()
-	clocks, err := h.options.Store.ListLiveClocks(queryContext)
-	if err != nil {
-		if ctx.Err() == nil {
-			h.options.Logger.ErrorContext(ctx, "read live clocks", "error", err)
-		}
-		return
-	}
-	for _, clock := range clocks {
-		message := command{Action: actionSendToClub, ClubID: clock.ClubID, TournamentID: clock.TournamentID}
-		h.sockets.apply(message, h.prepareFrame(eventClock, clock.ClockState))
-	}
-	h.sockets.sendToAll(h.prepareFrame(eventHeartbeat, nil))
 }
 
 // prepareFrame encodes an event once, for any number of sockets.

@@ -2,6 +2,7 @@ package live
 
 import (
 	"sync"
+	"time"
 
 	"github.com/gorilla/websocket"
 
@@ -31,8 +32,8 @@ type registry struct {
 	isOpen    bool
 	byProfile socketIndex
 	byClub    socketIndex
-	// writers counts the sockets whose connection is not yet closed.
-	writers sync.WaitGroup
+	// connections counts the sockets whose connection is not yet closed.
+	connections sync.WaitGroup
 }
 
 func newRegistry() *registry { return &registry{byProfile: socketIndex{}, byClub: socketIndex{}} }
@@ -70,13 +71,14 @@ func (r *registry) closeAll(closeCode int) {
 	}
 }
 
-// add reports whether the registry is open. If so, the caller must call writers.Done.
+// add reports whether the registry is open. If so, the caller must start s.writeFrames.
 func (r *registry) add(s *socket) bool {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	if r.isOpen {
 		r.byProfile.add(s.profileID, s)
-		r.writers.Add(1)
+		r.connections.Add(1)
+		s.onClosed = r.connections.Done
 	}
 	return r.isOpen
 }
@@ -87,7 +89,7 @@ func (r *registry) subscribe(s *socket, clubIDs []scalar.ID) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	for _, clubID := range clubIDs {
-		if _, hasChanged := s.clubAccess[clubID]; !hasChanged && s.closeCode == 0 {
+		if _, hasChanged := s.clubAccess[clubID]; !hasChanged && !s.isRemoved {
 			r.setClubAccessLocked(s, clubID, true)
 		}
 	}
@@ -99,12 +101,18 @@ func (r *registry) remove(s *socket, closeCode int) {
 	r.removeLocked(s, closeCode)
 }
 
-func (r *registry) sendToAll(frame *websocket.PreparedMessage) {
+// sendHeartbeats sends beat to each socket whose heartbeat is due at now, and schedules its next one.
+func (r *registry) sendHeartbeats(beat heartbeat, now time.Time, interval time.Duration) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	for _, sockets := range r.byProfile {
 		for s := range sockets {
-			r.sendLocked(s, frame)
+			if overdue := now.Sub(s.nextHeartbeatAt); overdue >= 0 {
+				s.nextHeartbeatAt = now.Add(interval - overdue%interval)
+				for _, frame := range beat.selectFrames(s) {
+					r.sendLocked(s, frame)
+				}
+			}
 		}
 	}
 }
@@ -153,21 +161,19 @@ func (r *registry) setClubAccessLocked(s *socket, clubID scalar.ID, hasAccess bo
 
 // sendLocked disconnects a socket whose queue is full, so a slow client delays nobody.
 func (r *registry) sendLocked(s *socket, frame *websocket.PreparedMessage) {
-	select {
-	case s.sendQueue <- frame:
-	default:
+	if !s.isRemoved && !s.enqueueFrame(frame) {
 		r.removeLocked(s, websocket.CloseTryAgainLater)
 	}
 }
 
 func (r *registry) removeLocked(s *socket, closeCode int) {
-	if s.closeCode != 0 {
+	if s.isRemoved {
 		return
 	}
 	r.byProfile.remove(s.profileID, s)
 	for clubID := range s.clubAccess {
 		r.byClub.remove(clubID, s)
 	}
-	s.closeCode = closeCode
-	close(s.sendQueue)
+	s.isRemoved = true
+	s.enqueueClose(closeCode)
 }

@@ -12,14 +12,17 @@ import (
 
 func addSocket(t *testing.T, sockets *registry) *socket {
 	t.Helper()
-	s := &socket{
-		profileID:  scalar.NewID(),
-		clubAccess: map[scalar.ID]bool{},
-		sendQueue:  make(chan *websocket.PreparedMessage, sendQueueLength),
-	}
+	s := &socket{profileID: scalar.NewID(), clubAccess: map[scalar.ID]bool{}}
 	sockets.open()
 	require.True(t, sockets.add(s))
 	return s
+}
+
+// takeFrames empties the queue as a running writer would.
+func takeFrames(s *socket) []*websocket.PreparedMessage {
+	frames := s.sendQueue
+	s.sendQueue = nil
+	return frames
 }
 
 func TestSlowSocketIsDisconnectedWithoutBlockingOthers(t *testing.T) {
@@ -31,7 +34,7 @@ func TestSlowSocketIsDisconnectedWithoutBlockingOthers(t *testing.T) {
 	for range 2 * sendQueueLength {
 		frame := &websocket.PreparedMessage{}
 		sockets.apply(command{Action: actionSendToClub, ClubID: clubID}, frame)
-		require.Same(t, frame, <-fast.sendQueue)
+		require.Same(t, frame, takeFrames(fast)[0])
 	}
 
 	assert.Equal(t, websocket.CloseTryAgainLater, slow.closeCode)
