@@ -66,24 +66,46 @@ func encodePNGHeader(t *testing.T, width, height uint32) []byte {
 	return content
 }
 
-// validGPSOffset is the position of the GPS directory that encodePhoto writes.
-const validGPSOffset = 38
-
-// encodePhoto returns a 64 x 32 newMarkedImage as a JPEG with an EXIF
-// orientation and a GPS directory that holds gpsMarker.
-func encodePhoto(t *testing.T, orientation, gpsOffset byte) []byte {
-	t.Helper()
-	exif := slices.Concat(
-		[]byte("Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08"),
+// encodeEXIF returns an EXIF block with an orientation and a GPS directory that holds gpsMarker.
+// Its two directories name each other as the next one, as they can in a damaged file.
+func encodeEXIF(orientation byte) []byte {
+	const firstDirectory, gpsDirectory, markerOffset = 8, 38, 56
+	return slices.Concat(
+		[]byte{'M', 'M', 0, 42, 0, 0, 0, firstDirectory},
 		[]byte{0, 2},
 		[]byte{0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0},
-		[]byte{0x88, 0x25, 0, 4, 0, 0, 0, 1, 0, 0, 0, gpsOffset},
-		[]byte{0, 0, 0, 0},
+		[]byte{0x88, 0x25, 0, 4, 0, 0, 0, 1, 0, 0, 0, gpsDirectory},
+		[]byte{0, 0, 0, gpsDirectory},
 		[]byte{0, 1},
-		[]byte{0x00, 0x1c, 0, 7, 0, 0, 0, byte(len(gpsMarker)), 0, 0, 0, 56},
-		[]byte{0, 0, 0, 0},
+		[]byte{0x00, 0x1c, 0, 7, 0, 0, 0, byte(len(gpsMarker)), 0, 0, 0, markerOffset},
+		[]byte{0, 0, 0, firstDirectory},
 		[]byte(gpsMarker),
 	)
+}
+
+// encodePhoto returns a 64 x 32 newMarkedImage as a JPEG with exif.
+func encodePhoto(t *testing.T, exif []byte) []byte {
+	t.Helper()
 	content := encodeJPEG(t, newMarkedImage(64, 32))
-	return slices.Concat(content[:2], []byte{0xff, 0xe1, 0, byte(len(exif) + 2)}, exif, content[2:])
+	segment := slices.Concat([]byte("Exif\x00\x00"), exif)
+	return slices.Concat(content[:2], []byte{0xff, 0xe1, 0, byte(len(segment) + 2)}, segment, content[2:])
+}
+
+// encodePNGPhoto returns a 64 x 32 newMarkedImage as a PNG with exif.
+func encodePNGPhoto(t *testing.T, exif []byte) []byte {
+	t.Helper()
+	const headerEnd = 33
+	content := encodePNG(t, newMarkedImage(64, 32))
+	chunk := slices.Concat([]byte("eXIf"), exif)
+	chunk = binary.BigEndian.AppendUint32(chunk, crc32.ChecksumIEEE(chunk))
+	return slices.Concat(content[:headerEnd], []byte{0, 0, 0, byte(len(exif))}, chunk, content[headerEnd:])
+}
+
+// encodeWebPPhoto returns a transparent 2 x 1 WebP with exif.
+func encodeWebPPhoto(exif []byte) []byte {
+	chunks := slices.Concat(
+		[]byte("WEBPVP8L\x0d\x00\x00\x00\x2f\x01\x00\x00\x10\x07\x10\x11\x11\x88\x88\xfe\x07\x00"),
+		[]byte{'E', 'X', 'I', 'F', byte(len(exif)), 0, 0, 0}, exif, make([]byte, len(exif)%2),
+	)
+	return slices.Concat([]byte{'R', 'I', 'F', 'F', byte(len(chunks)), 0, 0, 0}, chunks)
 }

@@ -42,7 +42,7 @@ type Image struct {
 	Height      int
 }
 
-// ProcessImage returns an uploaded image upright, in sRGB, at most
+// ProcessImage returns an uploaded image upright, at most
 // maxStoredSide pixels a side and without any metadata. The format is detected
 // from the content, and the limits are checked before any pixel is decoded.
 func ProcessImage(ctx context.Context, content []byte) (Image, error) {
@@ -61,7 +61,7 @@ func ProcessImage(ctx context.Context, content []byte) (Image, error) {
 		return Image{}, newUnsupportedError(err.Error())
 	}
 	downscaled := imaging.Fit(source, maxStoredSide, maxStoredSide, imaging.CatmullRom)
-	return encodeImage(applyMetadata(downscaled, content))
+	return encodeImage(applyOrientation(downscaled, readOrientation(content)))
 }
 
 // checkLimits reads only the header of content and returns its pixel count.
