@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tournament } from '../lib/api/types';
 import { findPlayingLevel, type ClockPosition } from '../lib/live/clock';
@@ -10,6 +10,9 @@ import { useClockPosition, useIsClockConnected } from './useClockPosition';
 import { useLevelText } from './useLevelText';
 
 const COUNTDOWN_MAX_WIDTH = 100;
+
+/** Above this text scale the countdown goes under the title. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 const STATUS_ICONS = {
   liveNow: 'ellipse',
@@ -36,6 +39,8 @@ export function RunningTournamentCard({ tournament, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatName, formatBlindsAndAnte } = useLevelText(tournament);
+  const { fontScale } = useWindowDimensions();
+  const isRow = fontScale <= MAX_ROW_FONT_SCALE;
   const position = useClockPosition(tournament, 'level');
   const status = getStatus(position, useIsClockConnected());
 
@@ -66,8 +71,13 @@ export function RunningTournamentCard({ tournament, onPress }: Props) {
           {overline}
         </Text>
       </View>
-      <View style={styles.titleRow}>
-        <Text variant="cardTitle" color="onGradient" numberOfLines={2} style={styles.title}>
+      <View style={isRow && styles.titleRow}>
+        <Text
+          variant="cardTitle"
+          color="onGradient"
+          numberOfLines={2}
+          style={isRow && styles.title}
+        >
           {tournament.title}
         </Text>
         {position && (
@@ -75,7 +85,7 @@ export function RunningTournamentCard({ tournament, onPress }: Props) {
             tournament={tournament}
             endIndex={position.level.index + 1}
             fontSize={32}
-            maxWidth={COUNTDOWN_MAX_WIDTH}
+            maxWidth={COUNTDOWN_MAX_WIDTH * (isRow ? 1 : 2)}
             weight="bold"
           />
         )}

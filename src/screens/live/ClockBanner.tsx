@@ -8,6 +8,9 @@ import { estimateLevelStartTime, findNextLevel } from '../../lib/live/clock';
 import { createStyles, radii, spacing } from '../../theme';
 import type { ClockProps } from './types';
 
+/** The banner is above the clock, which larger text would push out of view. */
+const MAX_FONT_SCALE = 1.4;
+
 interface Interruption {
   icon: IconName;
   title: string;
@@ -51,10 +54,16 @@ export function ClockBanner(props: ClockProps) {
     >
       <Icon name={interruption.icon} size={24} color={color} />
       <View style={styles.text}>
-        <Text variant="cardTitle" weight="bold" color={color}>
+        <Text
+          variant="cardTitle"
+          weight="bold"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {interruption.title}
         </Text>
-        <Text variant="caption" color={color}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {interruption.message}
         </Text>
       </View>

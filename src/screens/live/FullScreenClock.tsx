@@ -22,11 +22,14 @@ const BLINDS_FONT_RATIO = 0.17;
 /** The countdown's share of the width in landscape. The blinds get the rest. */
 const COUNTDOWN_WIDTH_RATIO = 0.55;
 
+/** Beyond this text scale the header stops growing, and the tiles wrap and scroll. */
+const MAX_FONT_SCALE = 1.3;
+
 /** The clock in figures that can be read across a table. */
 export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClose: () => void }) {
   const { tournament, position } = clockProps;
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isConnected = useIsClockConnected();
   const levelName = useLevelText(tournament).formatName(position.level);
@@ -52,7 +55,7 @@ export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClo
             variant="title"
             color={getClockColor(position)}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {isEstimated ? `${levelName} · ${t('live.statuses.estimated')}` : levelName}
           </Text>
@@ -60,7 +63,7 @@ export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClo
             variant="caption"
             color="onGradientSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {tournament.title}
           </Text>
@@ -83,7 +86,7 @@ export function FullScreenClock({ onClose, ...clockProps }: ClockProps & { onClo
           {...clockProps}
           width={contentWidth}
           columnCount={isLandscape ? 4 : 2}
-          hasFixedColumns
+          hasFixedColumns={fontScale <= MAX_FONT_SCALE}
         />
       ) : (
         <ClockBanner {...clockProps} />

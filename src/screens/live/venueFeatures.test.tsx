@@ -109,6 +109,15 @@ describe('full screen', () => {
     expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
   });
 
+  it('marks a level that it projected offline as estimated', async () => {
+    const app = await openFullScreen([buildRunningTournament({ clock: almostExpiredClock })]);
+    await app.goOffline();
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('Level 7 · Estimated')).toBeOnTheScreen();
+  });
+
   it('plays one haptic for a level change, although Live is mounted below', async () => {
     const { adapters } = await openFullScreen([
       buildRunningTournament({ clock: almostExpiredClock }),
