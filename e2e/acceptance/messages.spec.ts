@@ -1,6 +1,7 @@
 import { readBody } from '../support/apiClient.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { platformApi, sendClubMessage } from '../support/platform.ts';
+import { createNewsPost, platformApi, sendClubMessage } from '../support/platform.ts';
+import { getReceivedPushes, waitUntilRegistered } from '../support/pushes.ts';
 import {
   getComposer,
   getSendButton,
@@ -11,7 +12,8 @@ import {
 
 test('Acceptance check 10: Message and mute', async ({ app, page, club, member }) => {
   const { threadId } = member.membership;
-  await app.launchAs(member);
+  await app.launchAs(member, { receivesPushes: true });
+  await waitUntilRegistered(app);
   await openThread(app, club.name);
 
   await sendMessage(app, 'Can I still join tonight?');
@@ -19,7 +21,10 @@ test('Acceptance check 10: Message and mute', async ({ app, page, club, member }
   await sendClubMessage(threadId, 'Yes, until 20:10.');
 
   await expect(app.getText('Yes, until 20:10.')).toBeVisible();
+  await expect(app.getNotificationBanner()).toContainText(club.name);
+  await expect(app.getNotificationBanner()).not.toContainText('20:10');
 
+  await app.getNotificationBanner().click();
   await app.getButton('Conversation options').click();
   await app.getButton('Turn off messages from this club').click();
 
@@ -27,6 +32,12 @@ test('Acceptance check 10: Message and mute', async ({ app, page, club, member }
   await expect(getComposer(app)).toBeHidden();
   await expect(sendClubMessage(threadId, 'Are you there?')).rejects.toThrow('thread_muted');
   expect(await getStoredBodies(member)).toEqual(['Can I still join tonight?', 'Yes, until 20:10.']);
+
+  // A push for the refused message would arrive before the push for this later post.
+  await createNewsPost(club);
+  await expect
+    .poll(() => getReceivedPushes(app).map(({ data }) => data.category))
+    .toEqual(['messages', 'news']);
 });
 
 test('a double tap on Send stores one message', async ({ app, page, club, member }) => {

@@ -3,6 +3,7 @@ import { subWeeks } from 'date-fns';
 import type { Member } from './accounts.ts';
 import { readBody } from './apiClient.ts';
 import type { AppDriver } from './AppDriver.ts';
+import { openMe } from './memberships.ts';
 import { createTournament, platformApi, withId, type Club } from './platform.ts';
 
 interface Placement {
@@ -37,7 +38,7 @@ export async function publishPlacements(club: Club, member: Member, placements: 
 }
 
 export async function openFromMe(app: AppDriver, rowTitle: string) {
-  await app.page.getByRole('tab', { name: app.t('common.tabs.Me'), exact: true }).click();
+  await openMe(app);
   await app.page.getByRole('button', { name: rowTitle, exact: true }).click();
   await app.page.getByRole('heading', { name: rowTitle, exact: true }).waitFor();
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { DeviceToken } from '../../adapters/types';
+import { launchOnMe, openMe, signOut } from '../../testing/accountApi';
 import { buildProfile } from '../../testing/fixtures';
 import { press } from '../../testing/interactions';
 import { advanceTime, TestApp } from '../../testing/testApp';
@@ -11,29 +12,14 @@ function getRegistrations(app: TestApp) {
   return app.api.getRequests('post', '/devices');
 }
 
-async function launchApp() {
-  const app = new TestApp();
-  await app.launch();
-  return app;
-}
-
 async function switchToBokmal() {
-  await press('Me', 'tab');
   await press(/Language and appearance/);
   await press('Norsk bokmål', 'radio');
 }
 
-async function signOut() {
-  await press('Me', 'tab');
-  await press('Sign out');
-  // The first match is the row on Me, under the sheet.
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' })[1]!);
-  await advanceTime(1000);
-}
-
 describe('device registration', () => {
   it('sends the token, the platform and the language at each launch', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
 
     await app.restart();
 
@@ -42,13 +28,13 @@ describe('device registration', () => {
   });
 
   it('starts presenting the notifications of the registered token', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
 
     expect(app.adapters.push.register).toHaveBeenCalledWith('device-token');
   });
 
   it('sends the new language when it changes', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
 
     await switchToBokmal();
 
@@ -56,7 +42,7 @@ describe('device registration', () => {
   });
 
   it('happens when the connection returns after a start with no network', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
     await app.restart({ isOffline: true });
 
     await app.goOnline();
@@ -99,7 +85,7 @@ describe('device registration', () => {
 
 describe('the Android channels', () => {
   it("are named in the app's language", async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
 
     await switchToBokmal();
 
@@ -115,7 +101,7 @@ describe('the Android channels', () => {
 
 describe('pushes after a sign-out', () => {
   it('are removed from the notification list', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
 
     await signOut();
 
@@ -127,6 +113,7 @@ describe('pushes after a sign-out', () => {
     const tokenDelivery = Promise.withResolvers<DeviceToken>();
     jest.mocked(app.adapters.push.getDeviceToken).mockReturnValue(tokenDelivery.promise);
     await app.launch();
+    await openMe();
     await signOut();
 
     tokenDelivery.resolve(DEVICE_TOKEN);
@@ -136,7 +123,7 @@ describe('pushes after a sign-out', () => {
   });
 
   it('go to the next member from Profile setup on, even if the revocation fails', async () => {
-    const app = await launchApp();
+    const app = await launchOnMe();
     app.api.refuse('post', '/auth/sign-out', 503, 'unavailable');
     await signOut();
     app.me = { ...app.me, profile: buildProfile({ id: 'profile-2', displayName: null }) };
