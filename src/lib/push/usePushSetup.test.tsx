@@ -14,7 +14,7 @@ function getRegistrations(app: TestApp) {
 
 async function switchToBokmal() {
   await press(/Language and appearance/);
-  await press('Norsk bokmål', 'radio');
+  await press(/Norsk bokmål/, 'radio');
 }
 
 describe('device registration', () => {
