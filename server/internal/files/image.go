@@ -8,8 +8,8 @@ import (
 	"image/jpeg"
 	"image/png"
 	"net/http"
-	"slices"
 
+	"github.com/bep/imagemeta"
 	"github.com/kovidgoyal/imaging"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder.
 	"golang.org/x/sync/semaphore"
@@ -29,6 +29,12 @@ const (
 	contentTypePNG  = "image/png"
 	contentTypeWebP = "image/webp"
 )
+
+var acceptedFormats = map[string]imagemeta.ImageFormat{
+	contentTypeJPEG: imagemeta.JPEG,
+	contentTypePNG:  imagemeta.PNG,
+	contentTypeWebP: imagemeta.WebP,
+}
 
 // decodedPixels bounds memory for the whole process: the images being decoded
 // at any time have at most maxPixelCount pixels together.
@@ -70,7 +76,7 @@ func checkLimits(content []byte) (int64, error) {
 		return 0, problem.ErrPayloadTooLarge.WithDetail("the file exceeds %d bytes", MaxUploadBytes)
 	}
 	contentType := http.DetectContentType(content)
-	if !slices.Contains([]string{contentTypeJPEG, contentTypePNG, contentTypeWebP}, contentType) {
+	if _, isAccepted := acceptedFormats[contentType]; !isAccepted {
 		return 0, newUnsupportedError("its content is " + contentType)
 	}
 	header, _, err := image.DecodeConfig(bytes.NewReader(content))
