@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"math/rand/v2"
+	"net"
 	"net/http"
 	"slices"
 	"strings"
@@ -23,6 +24,8 @@ const (
 	bearerSubprotocolPrefix = "bearer."
 	maxClientFrameBytes     = 512
 	queryTimeout            = 20 * time.Second
+	// kernelSendBufferBytes replaces a default that grows to megabytes if the client stops reading.
+	kernelSendBufferBytes = 64 << 10
 )
 
 var upgrader = websocket.Upgrader{
@@ -52,6 +55,9 @@ func (h *Hub) ServeSocket(w http.ResponseWriter, r *http.Request) error {
 		return nil // The client disconnected after the hijack, and Upgrade has closed the connection.
 	}
 	conn.SetReadLimit(maxClientFrameBytes)
+	if tcpConn, isTCP := conn.NetConn().(*net.TCPConn); isTCP {
+		_ = tcpConn.SetWriteBuffer(kernelSendBufferBytes) // It fails only on a closed connection.
+	}
 
 	s, err := h.registerSocket(conn, r)
 	if err != nil {
