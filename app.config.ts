@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
 import { version } from './package.json';
@@ -10,6 +11,14 @@ const brandColor = '#047857';
 if (process.env.NODE_ENV === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
   throw new Error('EXPO_PUBLIC_API_URL is required for a release build. See .env.example.');
 }
+
+/** Android's default. Without a source map, Hermes keeps its debug information in the bytecode. */
+const withIosSourceMap: ConfigPlugin = (expoConfig) =>
+  withXcodeProject(expoConfig, (mod) => {
+    const project = mod.modResults as { addBuildProperty(...args: string[]): void };
+    project.addBuildProperty('SOURCEMAP_FILE', '"$(PROJECT_DIR)/main.jsbundle.map"', 'Release');
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Kløver',
@@ -96,4 +105,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withIosSourceMap(config);

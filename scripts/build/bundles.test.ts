@@ -26,6 +26,7 @@ async function exportProject(projectDirectory: string, name: string) {
   mkdirSync(buildDirectory, { recursive: true });
   await runExpo(
     projectDirectory,
+    // As in the native release builds, the source map takes the bytecode's debug information.
     ['export', '--output-dir', outputDirectory, '--source-maps'],
     // Metro caches inlined settings in TMPDIR. A real release must not get the placeholders.
     { ...releaseEnvironment, TMPDIR: buildDirectory },
