@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../i18n/format';
 import { getRelationTimestamp, type ClubRelation } from '../lib/clubRelations';
 import type { Tone } from '../theme';
-import { Chip, IconTile, ListRow, type IconName } from './ui';
+import { Chip, ListRow, type IconName } from './ui';
 
 const APPEARANCES: Record<ClubRelation['status'], { tone: Tone; icon: IconName }> = {
   active: { tone: 'success', icon: 'checkmark' },
@@ -28,7 +28,8 @@ export function ClubRelationSummary({ relation }: { relation: ClubRelation }) {
   return (
     <View accessible role="status">
       <ListRow
-        leading={<IconTile {...APPEARANCES[status]} />}
+        icon={APPEARANCES[status].icon}
+        iconTone={APPEARANCES[status].tone}
         title={t(`finder.statusTitles.${status}`)}
         subtitle={t(`finder.statusDetails.${status}`, { date })}
       />

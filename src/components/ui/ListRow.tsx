@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -13,6 +13,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   subtitle?: string;
   /** Left out when the text is large, which needs the width. */
   icon?: IconName;
+  iconTone?: Tone;
   /** Shown in place of the `icon` tile. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
@@ -28,13 +29,14 @@ export function ListRow({
   leading,
   trailing,
   isDestructive = false,
+  iconTone = isDestructive ? 'error' : 'brand',
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
   const hasIcon = !useIsTextLarge() && icon !== undefined;
   const content = (
     <>
-      {leading ?? (hasIcon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} />)}
+      {leading ?? (hasIcon && <IconTile icon={icon} tone={iconTone} />)}
       <View style={styles.text}>
         <Text weight="semibold" color={isDestructive ? 'error' : 'textPrimary'}>
           {title}

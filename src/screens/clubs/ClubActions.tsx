@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClubRelationSummary } from '../../components/ClubRelationStatus';
-import { OpenClubButton } from '../../components/OpenClubButton';
 import { Button, ListGroup } from '../../components/ui';
+import { useOpenClub } from '../../components/useOpenClub';
 import type { ClubRelation } from '../../lib/clubRelations';
 
 export function canApply(relation: ClubRelation | null): boolean {
@@ -18,6 +18,7 @@ interface Props {
 /** How the member stands with a listed club, and the one action that follows from it. */
 export function ClubActions({ relation, onApply, onOpenClub }: Props) {
   const { t } = useTranslation();
+  const openClub = useOpenClub();
   return (
     <>
       {relation && (
@@ -26,7 +27,13 @@ export function ClubActions({ relation, onApply, onOpenClub }: Props) {
         </ListGroup>
       )}
       {relation?.status === 'active' ? (
-        <OpenClubButton clubId={relation.club.id} onOpen={onOpenClub} />
+        <Button
+          label={t('account.club.open')}
+          onPress={() => {
+            onOpenClub?.();
+            openClub(relation.club.id);
+          }}
+        />
       ) : (
         <Button
           label={t(relation?.status === 'rejected' ? 'finder.applyAgain' : 'finder.apply')}

@@ -16,6 +16,7 @@ import {
   SkeletonShape,
   StateMessage,
   Text,
+  useIsTextLarge,
 } from '../../components/ui';
 import { findClubRelation, type ClubRelation } from '../../lib/clubRelations';
 import { radii, spacing } from '../../theme';
@@ -84,13 +85,18 @@ interface RowProps {
 }
 
 function ClubRow({ club, relation, onPress }: RowProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card onPress={onPress} style={styles.row}>
-      <ClubLogo club={club} size={LOGO_SIZE} />
+      {!isTextLarge && <ClubLogo club={club} size={LOGO_SIZE} />}
       <View style={styles.text}>
         <Text variant="cardTitle">{club.name}</Text>
         <ClubLocation club={club} />
-        {relation && <ClubRelationChip relation={relation} />}
+        {relation && (
+          <View style={styles.status}>
+            <ClubRelationChip relation={relation} />
+          </View>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} />
     </Card>
@@ -132,6 +138,7 @@ function NoListedClubs({ onRefresh }: Pick<Props, 'onRefresh'>) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  text: { flex: 1, gap: spacing.xs },
+  status: { flexDirection: 'row' },
   skeletonText: { gap: spacing.sm },
 });

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubRelationSummary } from '../../components/ClubRelationStatus';
-import { OpenClubButton } from '../../components/OpenClubButton';
 import { Button, ListGroup, ListRow } from '../../components/ui';
+import { useOpenClub } from '../../components/useOpenClub';
 import type { ClubRelation } from '../../lib/clubRelations';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 export function MyClubDetails({ relation, onEnd, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openClub = useOpenClub();
   const { status, club } = relation;
   const isMember = 'membership' in relation;
   const note = isMember ? null : relation.application.note;
@@ -32,6 +33,16 @@ export function MyClubDetails({ relation, onEnd, onClose }: Props) {
         {note !== null && (
           <ListRow icon="chatbox-outline" title={t('account.club.yourNote')} subtitle={note} />
         )}
+        {status === 'active' && (
+          <ListRow
+            icon="calendar-outline"
+            title={t('account.club.open')}
+            onPress={() => {
+              onClose();
+              openClub(club.id);
+            }}
+          />
+        )}
         {isMember && (
           <ListRow
             icon="chatbubbles-outline"
@@ -39,6 +50,7 @@ export function MyClubDetails({ relation, onEnd, onClose }: Props) {
             onPress={() => openScreen('Thread')}
           />
         )}
+        {/* It is last, so that a double tap lands on the confirmation's Cancel. */}
         {status !== 'rejected' && (
           <ListRow
             icon={isMember ? 'exit-outline' : 'arrow-undo-outline'}
@@ -48,7 +60,6 @@ export function MyClubDetails({ relation, onEnd, onClose }: Props) {
           />
         )}
       </ListGroup>
-      {status === 'active' && <OpenClubButton clubId={club.id} onOpen={onClose} />}
       {status === 'rejected' && club.listedOnMap && (
         <Button label={t('finder.applyAgain')} onPress={() => openScreen('ClubFinder')} />
       )}

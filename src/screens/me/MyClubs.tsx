@@ -15,7 +15,7 @@ import {
 } from '../../lib/clubRelations';
 import { useMe } from '../../lib/queries/me';
 import { useSession } from '../../lib/session/sessionContext';
-import { spacing, ThemeProvider } from '../../theme';
+import { spacing } from '../../theme';
 import { MyClubSheet } from './MyClubSheet';
 
 /** A member cannot remove a rejected application, so it leaves the list by itself. */
@@ -61,13 +61,11 @@ export function MyClubs() {
         />
       </ListGroup>
       {pressedRelation && (
-        <ThemeProvider brandColor={pressedRelation.club.brandColor}>
-          <MyClubSheet
-            relation={liveRelation ?? pressedRelation}
-            isOpen={isSheetOpen}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </ThemeProvider>
+        <MyClubSheet
+          relation={liveRelation ?? pressedRelation}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

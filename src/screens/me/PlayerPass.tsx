@@ -48,6 +48,7 @@ export function PlayerPass({ profile: { displayName, playerCode } }: { profile: 
           color="textSecondary"
           align="center"
           isTabular
+          maxFontSizeMultiplier={1.2}
           style={styles.code}
         >
           {playerCode.match(/.{1,4}/g)?.join(' ')}

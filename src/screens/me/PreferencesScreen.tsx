@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackHeader } from '../../components/StackHeader';
-import { IconTile, ListGroup, RadioRow, SectionLabel, Text } from '../../components/ui';
+import { ListGroup, RadioRow, SectionLabel, Text, useIsTextLarge } from '../../components/ui';
 import type { Language } from '../../i18n/language';
 import { useAppServices, usePreference } from '../../lib/appContext';
 import { createStyles } from '../../theme';
@@ -23,6 +23,7 @@ export function PreferencesScreen() {
   const { preferences } = useAppServices();
   const language = usePreference('language');
   const appearance = usePreference('appearance');
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Screen>
@@ -32,12 +33,9 @@ export function PreferencesScreen() {
           {LANGUAGES.map((value) => (
             <RadioRow
               key={value}
+              icon={value === 'system' ? 'phone-portrait-outline' : undefined}
               leading={
-                value === 'system' ? (
-                  <IconTile icon="phone-portrait-outline" />
-                ) : (
-                  <LanguageTile language={value} />
-                )
+                value !== 'system' && !isTextLarge ? <LanguageTile language={value} /> : undefined
               }
               title={t(`account.preferences.languages.${value}`)}
               isSelected={value === language}
