@@ -81,6 +81,22 @@ describe('the club switcher', () => {
   });
 });
 
+describe('a club that is not selected', () => {
+  it('has an event that was published while the app was open when offline', async () => {
+    const app = await launchWithMemberships([osloMembership, bergenMembership]);
+    await app.connect();
+    serveSchedule(app.api, {
+      tournaments: [buildTournament({ clubId: 'bergen', title: 'Bergen Turbo' })],
+    });
+    await app.emit({ type: 'invalidate', data: { clubId: 'bergen', resource: 'schedule' } });
+    await app.goOffline();
+
+    await switchToBergen();
+
+    expect(await screen.findByText('Bergen Turbo')).toBeOnTheScreen();
+  });
+});
+
 describe('a suspension', () => {
   async function suspendOpenApp() {
     const app = await launchWithMemberships([osloMembership]);

@@ -1,16 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { ConfirmedWrite } from '../api/sendWrite';
-import type { Schemas, SocketEvent } from '../api/types';
+import type { Me, Schemas, SocketEvent } from '../api/types';
+import type { MemberSession } from '../session/memberSession';
 import type { Write } from '../write-queue/types';
 import { storeClock, storeLevels } from './clock';
 import { storeMessage } from './messages';
 import { getNewsKey, storePoll } from './news';
+import { prefetchClubResource } from './prefetch';
 import { refreshQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { updateCachedEvent } from './schedule';
 
-export function applySocketEvent(queryClient: QueryClient, event: SocketEvent): void {
+export function applySocketEvent(session: MemberSession, event: SocketEvent): void {
+  const { queryClient } = session;
   switch (event.type) {
     case 'clock':
       storeClock(queryClient, event.data);
@@ -22,18 +25,27 @@ export function applySocketEvent(queryClient: QueryClient, event: SocketEvent): 
       storeMessage(queryClient, event.data);
       break;
     case 'invalidate':
-      refreshResource(queryClient, event.data);
+      void refreshResource(session, event.data);
       break;
   }
 }
 
-function refreshResource(queryClient: QueryClient, { clubId, resource }: Schemas['Invalidation']) {
-  const queryKey = resource === 'membership' ? queryKeys.me : queryKeys.club(clubId, resource);
-  // A new post must be cached even while no screen shows it, so that it opens offline.
-  void refreshQueries(queryClient, queryKey, resource === 'news' ? 'all' : 'active');
+async function refreshResource(
+  session: MemberSession,
+  { clubId, resource }: Schemas['Invalidation'],
+) {
+  const { queryClient } = session;
   if (resource === 'membership' || resource === 'threads') {
     void refreshQueries(queryClient, queryKeys.threads);
   }
+  if (resource === 'membership') return refreshQueries(queryClient, queryKeys.me);
+
+  await refreshQueries(queryClient, queryKeys.club(clubId, resource));
+  // The change must be cached even while no screen shows it, so that it opens offline.
+  const membership = queryClient
+    .getQueryData<Me>(queryKeys.me)
+    ?.memberships.find((candidate) => candidate.clubId === clubId);
+  if (membership) prefetchClubResource(session, membership, resource);
 }
 
 /**

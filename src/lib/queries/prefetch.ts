@@ -7,20 +7,40 @@ import { useSession } from '../session/sessionContext';
 import { useMe } from './me';
 import { getMessagesOptions } from './messages';
 import { getNewsOptions } from './news';
+import type { ClubResource } from './queryKeys';
 import { getPlacementsOptions, getRankingsOptions } from './results';
 import { getEventListOptions } from './schedule';
 
-function prefetchClub({ api, queryClient }: MemberSession, membership: Membership): void {
-  const { clubId, club } = membership;
-  void queryClient.prefetchInfiniteQuery(
-    getEventListOptions(api, clubId, 'tournament', 'upcoming'),
-  );
-  void queryClient.prefetchInfiniteQuery(getEventListOptions(api, clubId, 'cash', 'upcoming'));
-  void queryClient.prefetchInfiniteQuery(getNewsOptions(api, clubId));
-  void queryClient.prefetchInfiniteQuery(getMessagesOptions(api, membership));
-  if (club.publishesRankings) {
-    void queryClient.prefetchInfiniteQuery(getPlacementsOptions(api, clubId));
-    void queryClient.prefetchInfiniteQuery(getRankingsOptions(api, { clubId, season: null }));
+const CLUB_RESOURCES: ClubResource[] = ['schedule', 'news', 'threads', 'results'];
+
+/** Fetches the part of `resource` that must open offline, unless it is cached and fresh. */
+export function prefetchClubResource(
+  { api, queryClient }: MemberSession,
+  membership: Membership,
+  resource: ClubResource,
+): void {
+  const { clubId, club, status } = membership;
+  if (status !== 'active') return;
+
+  switch (resource) {
+    case 'schedule':
+      for (const eventType of ['tournament', 'cash'] as const) {
+        void queryClient.prefetchInfiniteQuery(
+          getEventListOptions(api, clubId, eventType, 'upcoming'),
+        );
+      }
+      break;
+    case 'news':
+      void queryClient.prefetchInfiniteQuery(getNewsOptions(api, clubId));
+      break;
+    case 'threads':
+      void queryClient.prefetchInfiniteQuery(getMessagesOptions(api, membership));
+      break;
+    case 'results':
+      if (!club.publishesRankings) break;
+      void queryClient.prefetchInfiniteQuery(getPlacementsOptions(api, clubId));
+      void queryClient.prefetchInfiniteQuery(getRankingsOptions(api, { clubId, season: null }));
+      break;
   }
 }
 
@@ -36,7 +56,7 @@ export function usePrefetchClubContent(): void {
   useEffect(() => {
     if (!isConnected) return;
     for (const membership of memberships) {
-      if (membership.status === 'active') prefetchClub(session, membership);
+      for (const resource of CLUB_RESOURCES) prefetchClubResource(session, membership, resource);
     }
   }, [session, memberships, isConnected]);
 }

@@ -32,16 +32,12 @@ export function createQueryClient(): QueryClient {
 }
 
 /**
- * Refetches the queries under `queryKey`, discarding responses that were requested earlier. With
- * `refetchType` 'active', a query that no screen shows is refetched when it is next shown.
+ * Refetches the queries under `queryKey`, discarding responses that were requested earlier. A
+ * query that no screen shows is refetched when it is next shown.
  */
-export async function refreshQueries(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  refetchType: 'active' | 'all' = 'active',
-): Promise<void> {
+export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey, refetchType });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
 /**

@@ -89,7 +89,7 @@ export class MemberSession {
     this.socket = new LiveSocket({
       ...connection,
       serverTime: this.serverTime,
-      onEvent: (event) => applySocketEvent(this.queryClient, event),
+      onEvent: (event) => applySocketEvent(this, event),
       onOpen: () => {
         this.connectivity.setServerReachable(true);
         this.synchronize();
