@@ -69,13 +69,14 @@ export class Connectivity {
   }
 
   private scheduleReconnect(): void {
-    const delayMs = Math.min(
-      Math.max(this.nextReconnectAt - Date.now(), 0),
-      MIN_RECONNECT_INTERVAL_MS,
-    );
-    this.reconnectTimer = setTimeout(() => {
-      this.nextReconnectAt = Date.now() + MIN_RECONNECT_INTERVAL_MS;
-      this.options.onReconnect();
-    }, delayMs);
+    // The limit keeps a change of the phone's clock from lengthening the delay.
+    const delayMs = Math.min(this.nextReconnectAt - Date.now(), MIN_RECONNECT_INTERVAL_MS);
+    if (delayMs > 0) this.reconnectTimer = setTimeout(() => this.reportReconnect(), delayMs);
+    else this.reportReconnect();
+  }
+
+  private reportReconnect(): void {
+    this.nextReconnectAt = Date.now() + MIN_RECONNECT_INTERVAL_MS;
+    this.options.onReconnect();
   }
 }

@@ -166,13 +166,13 @@ describe('A thread of 5,000 messages', () => {
     expect(screen.getByRole('button', { name: 'Go to the latest message' })).toBeOnTheScreen();
   });
 
-  it('refetches at most two pages when it is opened again', async () => {
+  it('refetches at most two pages after the member has left it', async () => {
     const { app } = await launchOnThread({ messages: buildMessages(5000) });
     for (const offset of [2600, 5600, 8600]) await scrollList(offset);
     await press('Back');
-    await app.emit({ type: 'invalidate', data: { clubId: 'oslo', resource: 'threads' } });
     const earlierCount = countPageRequests(app);
 
+    await app.emit({ type: 'invalidate', data: { clubId: 'oslo', resource: 'threads' } });
     await openThread();
 
     expect(countPageRequests(app)).toBe(earlierCount + 2);
