@@ -3,6 +3,7 @@ package jobs
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"klover/server/internal/push"
 	"klover/server/internal/store"
@@ -39,17 +40,24 @@ type draft struct {
 	data     push.Data
 }
 
-// sendNotifications sends the job's notification in batches. It reads each batch's recipients just
+// sendNotifications sends the job's notification in batches. It checks each batch's recipients just
 // before sending it, and saves its progress, so that a retry repeats at most one batch.
 func (r *Runner) sendNotifications(ctx context.Context, job store.Job) error {
 	notification, err := r.findDraft(ctx, job)
 	if err != nil || notification == nil {
 		return err
 	}
-	for {
-		devices, err := r.Store.ListNotificationDevices(ctx, job, string(notification.data.Category), push.MaxBatchSize)
-		if err != nil || len(devices) == 0 {
+	deviceIDs, err := r.Store.ListAudienceDeviceIDs(ctx, job)
+	if err != nil {
+		return err
+	}
+	for batchIDs := range slices.Chunk(deviceIDs, push.MaxBatchSize) {
+		devices, err := r.Store.ListNotificationDevices(ctx, job, string(notification.data.Category), batchIDs)
+		if err != nil {
 			return err
+		}
+		if len(devices) == 0 {
+			continue
 		}
 		if err := r.sendBatch(ctx, *notification, devices); err != nil {
 			return err
@@ -59,6 +67,7 @@ func (r *Runner) sendNotifications(ctx context.Context, job store.Job) error {
 			return err
 		}
 	}
+	return nil
 }
 
 // findDraft returns nil if the job's notification is obsolete.

@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/jmoiron/sqlx"
+
 	"klover/server/api/memberapi"
 	"klover/server/internal/scalar"
 )
@@ -58,9 +60,9 @@ var notificationQueries = map[JobKind]struct{ subject, audience string }{
 
 type notificationParameters struct {
 	Job
-	Now      scalar.Time
-	Category string
-	RowLimit int
+	Now       scalar.Time
+	Category  string
+	DeviceIDs []int64
 }
 
 // NotificationSubject is the record that a notification is about.
@@ -84,21 +86,39 @@ func (s *Store) FindNotificationSubject(ctx context.Context, job Job) (*Notifica
 	return findRow[NotificationSubject](ctx, s.db, query, arguments...)
 }
 
-// ListNotificationDevices returns up to limit devices after job.LastDeviceID, in order of ID, whose
-// members are in the job's audience and have not turned category off.
-func (s *Store) ListNotificationDevices(ctx context.Context, job Job, category string, limit int) ([]Device, error) {
+// ListAudienceDeviceIDs returns, in order, the devices after job.LastDeviceID whose members are in the
+// job's audience.
+func (s *Store) ListAudienceDeviceIDs(ctx context.Context, job Job) ([]int64, error) {
 	query, arguments, err := s.db.BindNamed(`
-		SELECT d.id, d.token, d.platform, d.locale
+		SELECT d.id
 		FROM (`+notificationQueries[job.Kind].audience+`) audience
-		JOIN notification_preferences p ON p.profile_id = audience.profile_id
 		JOIN sessions s FORCE INDEX (by_profile) ON s.profile_id = audience.profile_id
 		JOIN device_tokens d FORCE INDEX (by_session) ON d.session_id = s.id
-		WHERE d.id > :last_device_id AND s.expires_at > :now AND CASE :category
-			WHEN 'schedule' THEN p.schedule WHEN 'live' THEN p.live WHEN 'news' THEN p.news WHEN 'messages' THEN p.messages
-			ELSE TRUE END
-		ORDER BY d.id LIMIT :row_limit`, notificationParameters{job, s.now(), category, limit})
+		WHERE d.id > :last_device_id ORDER BY d.id`, notificationParameters{Job: job})
 	if err != nil {
 		return nil, fmt.Errorf("bind audience query of %s: %w", job.Kind, err)
+	}
+	return selectRows[int64](ctx, s.db, query, arguments...)
+}
+
+// ListNotificationDevices returns those of deviceIDs whose members are still in the job's audience and
+// have not turned category off. It reads no other member's rows.
+func (s *Store) ListNotificationDevices(ctx context.Context, job Job, category string, deviceIDs []int64) ([]Device, error) {
+	query, arguments, err := s.db.BindNamed(`
+		SELECT d.id, d.token, d.platform, d.locale
+		FROM device_tokens d
+		STRAIGHT_JOIN sessions s ON s.id = d.session_id
+		STRAIGHT_JOIN notification_preferences p ON p.profile_id = s.profile_id
+		STRAIGHT_JOIN (`+notificationQueries[job.Kind].audience+`) audience ON audience.profile_id = s.profile_id
+		WHERE d.id IN (:device_ids) AND s.expires_at > :now AND CASE :category
+			WHEN 'schedule' THEN p.schedule WHEN 'live' THEN p.live WHEN 'news' THEN p.news WHEN 'messages' THEN p.messages
+			ELSE TRUE END
+		ORDER BY d.id`, notificationParameters{job, s.now(), category, deviceIDs})
+	if err == nil {
+		query, arguments, err = sqlx.In(query, arguments...)
+	}
+	if err != nil {
+		return nil, fmt.Errorf("bind device query of %s: %w", job.Kind, err)
 	}
 	return selectRows[Device](ctx, s.db, query, arguments...)
 }
