@@ -40,7 +40,7 @@ func (s *Store) ListListedClubs(ctx context.Context, page PageRequest) (result m
 	result.Items, result.NextCursor, err = selectPage(ctx, s.db, order, page, `
 		SELECT id, name, city, lat, lng, listed_on_map, publishes_rankings, brand_color,
 			CONCAT('/files/', logo_file_id) AS logo_url
-		FROM clubs WHERE listed_on_map`)
+		FROM clubs FORCE INDEX (by_name) WHERE listed_on_map`)
 	return result, err
 }
 
@@ -50,7 +50,7 @@ func (s *Store) ListClubs(ctx context.Context, page PageRequest) (result platfor
 		columns: []string{"name", "id"},
 		getKey:  func(club *platformapi.Club) []any { return []any{&club.Name, &club.ID} },
 	}
-	result.Items, result.NextCursor, err = selectPage(ctx, s.db, order, page, platformClubQuery+` WHERE TRUE`)
+	result.Items, result.NextCursor, err = selectPage(ctx, s.db, order, page, platformClubQuery+` FORCE INDEX (by_name) WHERE TRUE`)
 	return result, err
 }
 

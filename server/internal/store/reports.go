@@ -12,7 +12,8 @@ import (
 
 const platformReportQuery = `
 	SELECT r.id, r.club_id, r.thread_id, m.profile_id, r.reason, r.text, r.created_at
-	FROM reports r LEFT JOIN threads t ON t.id = r.thread_id LEFT JOIN memberships m ON m.id = t.membership_id`
+	FROM reports r FORCE INDEX (PRIMARY, by_creation)
+		LEFT JOIN threads t ON t.id = r.thread_id LEFT JOIN memberships m ON m.id = t.membership_id`
 
 // CreateReport stores a report, flags its thread, and adds the job that mails it.
 func (s *Store) CreateReport(ctx context.Context, parties ThreadParties, input memberapi.ReportInput) (memberapi.Report, error) {
