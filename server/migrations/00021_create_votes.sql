@@ -5,7 +5,6 @@ CREATE TABLE votes (
   option_index INT NOT NULL,
   updated_at DATETIME(3) NOT NULL,
   PRIMARY KEY (poll_id, membership_id),
-  KEY by_option (poll_id, option_index),
   KEY by_membership (membership_id),
   FOREIGN KEY (poll_id) REFERENCES polls (id) ON DELETE CASCADE,
   FOREIGN KEY (membership_id) REFERENCES memberships (id) ON DELETE CASCADE

@@ -25,12 +25,13 @@ func addPoints(seasonPoints map[member]float64, placements []member) {
 	}
 }
 
-func (s *seeder) addResults(c *club, tournamentID string, placements []member) {
+func (s *seeder) addResults(c *club, tournamentID string, startsAt time.Time, placements []member) {
 	var rows []row
 	for index, m := range placements {
 		rows = append(rows, row{
 			"id":            deriveID("result", tournamentID, index),
 			"tournament_id": tournamentID,
+			"starts_at":     startsAt,
 			"row_index":     index,
 			"membership_id": c.getMembershipID(m),
 			"position":      index + 1,

@@ -64,8 +64,8 @@ func (s *seeder) addSchedule(c *club) {
 	for week := -c.historyWeekCount; week < 0; week++ {
 		for _, weekly := range c.weeklyTournaments {
 			placements := s.simulatePlacements(c)
-			tournamentID := s.addTournament(c, s.buildOccurrence(weekly, week, "finished", placements))
-			s.addResults(c, tournamentID, placements)
+			finished := s.buildOccurrence(weekly, week, "finished", placements)
+			s.addResults(c, s.addTournament(c, finished), finished.startsAt, placements)
 			addPoints(seasonPoints, placements)
 		}
 		for _, weekly := range c.weeklyCashNights {

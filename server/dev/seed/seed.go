@@ -71,13 +71,23 @@ func LoadIfEmpty(ctx context.Context, database *sqlx.DB, fileStore files.Store, 
 	s.addSpecialEvents()
 	s.addNews()
 	s.addMessages()
-	s.execute(`UPDATE clubs SET
-		tournament_count = (SELECT COUNT(*) FROM tournaments WHERE club_id = clubs.id),
-		cash_night_count = (SELECT COUNT(*) FROM cash_nights WHERE club_id = clubs.id)`)
+	s.addCounts()
 	if s.err != nil {
 		return false, fmt.Errorf("write seed data: %w", s.err)
 	}
 	return true, tx.Commit()
+}
+
+// addCounts fills the stored counts that the store maintains on each write.
+func (s *seeder) addCounts() {
+	s.execute(`UPDATE clubs SET
+		tournament_count = (SELECT COUNT(*) FROM tournaments WHERE club_id = clubs.id),
+		cash_night_count = (SELECT COUNT(*) FROM cash_nights WHERE club_id = clubs.id)`)
+	s.execute(`INSERT INTO attendee_counts
+		SELECT event_type, event_id, COUNT(*) FROM attendance JOIN memberships ON id = membership_id
+		WHERE status = 'active' GROUP BY event_type, event_id`)
+	s.execute(`INSERT INTO vote_counts SELECT poll_id, option_index, COUNT(*) FROM votes GROUP BY poll_id, option_index`)
+	s.execute(`INSERT INTO result_counts SELECT membership_id, COUNT(*) FROM results GROUP BY membership_id`)
 }
 
 // insertRows inserts rows, which all have the same columns, in one statement.

@@ -59,11 +59,17 @@ func exportRows[T any](ctx context.Context, db *sqlx.DB, destination *[]T, query
 // returns the clubs in which the profile had a membership.
 func (s *Store) DeleteAccount(ctx context.Context, profileID scalar.ID) (clubIDs []scalar.ID, err error) {
 	err = s.runProfileTransaction(ctx, profileID, func(tx *sqlx.Tx) (err error) {
-		// The lock on the threads keeps a new report from arriving after the texts are cleared.
+		// The lock on the threads keeps a new report from arriving after the texts are cleared, and
+		// the lock on the memberships a signal or a vote after the counts are reduced.
 		if clubIDs, err = selectRows[scalar.ID](ctx, tx, `
 			SELECT t.club_id FROM memberships m JOIN threads t ON t.membership_id = m.id WHERE m.profile_id = ? FOR UPDATE`,
 			profileID); err != nil {
 			return err
+		}
+		for _, counts := range []countStatement{attendeeCounts, voteCounts} {
+			if err := counts.where(`m.profile_id = ?`, profileID).addToCounts(ctx, tx, -1); err != nil {
+				return err
+			}
 		}
 		for _, statement := range []string{
 			`UPDATE memberships m JOIN threads t ON t.membership_id = m.id JOIN reports r ON r.thread_id = t.id

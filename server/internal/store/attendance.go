@@ -16,8 +16,8 @@ import (
 // placeholder, for the membership. Only active members are counted.
 func buildAttendanceColumns(eventType memberapi.EventType) string {
 	return fmt.Sprintf(`
-		(SELECT STRAIGHT_JOIN COUNT(*) FROM attendance a JOIN memberships m ON m.id = a.membership_id
-			WHERE a.event_type = '%[1]s' AND a.event_id = e.id AND m.status = 'active') AS attendee_count,
+		COALESCE((SELECT c.attendee_count FROM attendee_counts c
+			WHERE c.event_type = '%[1]s' AND c.event_id = e.id), 0) AS attendee_count,
 		(SELECT COUNT(*) FROM attendance a
 			WHERE a.event_type = '%[1]s' AND a.event_id = e.id AND a.membership_id = ?) AS is_attending`, eventType)
 }
@@ -54,17 +54,23 @@ func (s *Store) isAttendanceOpen(ctx context.Context, tx *sqlx.Tx, eventType mem
 		SELECT status IN ('scheduled', 'registering') AND starts_at > ? FROM tournaments WHERE id = ?`, s.now(), eventID)
 }
 
-func (s *Store) writeAttendance(ctx context.Context, tx *sqlx.Tx, membershipID scalar.ID, input memberapi.AttendanceInput) (err error) {
-	if *input.IsAttending {
-		_, err = tx.ExecContext(ctx, `
-			INSERT INTO attendance (event_type, event_id, membership_id, created_at) VALUES (?, ?, ?, ?)
-			ON DUPLICATE KEY UPDATE created_at = created_at`, input.EventType, input.EventID, membershipID, s.now())
-	} else {
-		_, err = tx.ExecContext(ctx, `
-			DELETE FROM attendance WHERE event_type = ? AND event_id = ? AND membership_id = ?`,
-			input.EventType, input.EventID, membershipID)
+func (s *Store) writeAttendance(ctx context.Context, tx *sqlx.Tx, membershipID scalar.ID, input memberapi.AttendanceInput) error {
+	if err := lockMembership(ctx, tx, membershipID); err != nil {
+		return err
 	}
-	return err
+	signal := attendeeCounts.where(`m.id = ? AND a.event_type = ? AND a.event_id = ?`, membershipID, input.EventType, input.EventID)
+	return signal.change(ctx, tx, func() (err error) {
+		if *input.IsAttending {
+			_, err = tx.ExecContext(ctx, `
+				INSERT INTO attendance (event_type, event_id, membership_id, created_at) VALUES (?, ?, ?, ?)
+				ON DUPLICATE KEY UPDATE created_at = created_at`, input.EventType, input.EventID, membershipID, s.now())
+		} else {
+			_, err = tx.ExecContext(ctx, `
+				DELETE FROM attendance WHERE event_type = ? AND event_id = ? AND membership_id = ?`,
+				input.EventType, input.EventID, membershipID)
+		}
+		return err
+	})
 }
 
 // ListAttendance returns a page of the active members who plan to come, oldest signal first.

@@ -71,19 +71,32 @@ func (s *Store) SetMessagesMuted(ctx context.Context, id scalar.ID, isMuted bool
 // SetMembershipStatus suspends a member, lifts the suspension, or ends the membership. Leaving and
 // suspension are independent: neither undoes the other.
 func (s *Store) SetMembershipStatus(ctx context.Context, id scalar.ID, status memberapi.MembershipStatus) (platformapi.Membership, error) {
-	var err error
-	switch status {
-	case memberapi.MembershipStatusActive:
-		_, err = s.db.ExecContext(ctx, `UPDATE memberships SET suspended_at = NULL WHERE id = ?`, id)
-	case memberapi.MembershipStatusSuspended:
-		_, err = s.db.ExecContext(ctx, `UPDATE memberships SET suspended_at = COALESCE(suspended_at, ?) WHERE id = ?`, s.now(), id)
-	case memberapi.MembershipStatusLeft:
-		_, err = s.db.ExecContext(ctx, `UPDATE memberships SET left_at = COALESCE(left_at, ?) WHERE id = ?`, s.now(), id)
-	}
+	err := s.runTransaction(ctx, func(tx *sqlx.Tx) error {
+		switch status {
+		case memberapi.MembershipStatusSuspended:
+			return changeMembershipStatus(ctx, tx, id, `
+				UPDATE memberships SET suspended_at = COALESCE(suspended_at, ?) WHERE id = ?`, s.now(), id)
+		case memberapi.MembershipStatusLeft:
+			return changeMembershipStatus(ctx, tx, id, `UPDATE memberships SET left_at = COALESCE(left_at, ?) WHERE id = ?`, s.now(), id)
+		default:
+			return changeMembershipStatus(ctx, tx, id, `UPDATE memberships SET suspended_at = NULL WHERE id = ?`, id)
+		}
+	})
 	if err != nil {
 		return platformapi.Membership{}, err
 	}
 	return getRow[platformapi.Membership](ctx, s.db, platformMembershipQuery+` WHERE m.id = ?`, id)
+}
+
+// changeMembershipStatus runs statement and adjusts the attendee counts, which include only active members.
+func changeMembershipStatus(ctx context.Context, tx *sqlx.Tx, id scalar.ID, statement string, arguments ...any) error {
+	if err := lockMembership(ctx, tx, id); err != nil {
+		return err
+	}
+	return attendeeCounts.where(`m.id = ?`, id).change(ctx, tx, func() error {
+		_, err := tx.ExecContext(ctx, statement, arguments...)
+		return err
+	})
 }
 
 // ListMemberships returns a page of a club's memberships, newest first.
@@ -114,9 +127,8 @@ func (s *Store) admitMember(ctx context.Context, tx *sqlx.Tx, profileID, clubID 
 	}
 	now := s.now()
 	if membership != nil {
-		_, err = tx.ExecContext(ctx, `
+		return changeMembershipStatus(ctx, tx, membership.ID, `
 			UPDATE memberships SET left_at = NULL, joined_at = ? WHERE id = ? AND left_at IS NOT NULL`, now, membership.ID)
-		return err
 	}
 	id := scalar.NewID()
 	if _, err := tx.ExecContext(ctx, `

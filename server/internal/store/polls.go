@@ -42,8 +42,12 @@ func (s *Store) GetPoll(ctx context.Context, id scalar.ID) (platformapi.Poll, er
 // PutVote casts or changes the vote of membershipID, and returns the poll with its counts.
 func (s *Store) PutVote(ctx context.Context, pollID, membershipID scalar.ID, optionIndex int) (memberapi.Poll, error) {
 	err := s.runTransaction(ctx, func(tx *sqlx.Tx) error {
-		// The shared lock keeps the options from changing before this vote is committed.
-		poll, err := getRow[memberapi.Poll](ctx, tx, `SELECT options, closes_at FROM polls WHERE id = ? LOCK IN SHARE MODE`, pollID)
+		if err := lockMembership(ctx, tx, membershipID); err != nil {
+			return err
+		}
+		// The lock keeps the options from changing before this vote is committed, and two changed
+		// votes from deadlocking on the counts.
+		poll, err := getRow[memberapi.Poll](ctx, tx, `SELECT options, closes_at FROM polls WHERE id = ? FOR UPDATE`, pollID)
 		switch {
 		case err != nil:
 			return err
@@ -54,10 +58,12 @@ func (s *Store) PutVote(ctx context.Context, pollID, membershipID scalar.ID, opt
 				fmt.Sprintf("optionIndex must be at most %d", len(poll.Options)-1))
 		}
 		now := s.now()
-		_, err = tx.ExecContext(ctx, `
-			INSERT INTO votes (poll_id, membership_id, option_index, updated_at) VALUES (?, ?, ?, ?)
-			ON DUPLICATE KEY UPDATE option_index = ?, updated_at = ?`, pollID, membershipID, optionIndex, now, optionIndex, now)
-		return err
+		return voteCounts.where(`m.id = ? AND v.poll_id = ?`, membershipID, pollID).change(ctx, tx, func() error {
+			_, err := tx.ExecContext(ctx, `
+				INSERT INTO votes (poll_id, membership_id, option_index, updated_at) VALUES (?, ?, ?, ?)
+				ON DUPLICATE KEY UPDATE option_index = ?, updated_at = ?`, pollID, membershipID, optionIndex, now, optionIndex, now)
+			return err
+		})
 	})
 	if err != nil {
 		return memberapi.Poll{}, err
@@ -110,12 +116,11 @@ func (s *Store) attachVoteCounts(ctx context.Context, pollsByID map[scalar.ID]*m
 		poll.VoteCounts = make([]int, len(poll.Options))
 	}
 	counts, err := selectRowsIn[optionCount](ctx, s.db, `
-		SELECT poll_id, option_index, COUNT(*) AS vote_count FROM votes FORCE INDEX (by_option)
-		WHERE poll_id IN (?) GROUP BY poll_id, option_index`, pollIDs)
+		SELECT poll_id, option_index, vote_count FROM vote_counts WHERE poll_id IN (?)`, pollIDs)
 	for _, count := range counts {
 		// An option can be added, and get its first vote, after the poll was read.
-		if voteCounts := pollsByID[count.PollID].VoteCounts; count.OptionIndex < len(voteCounts) {
-			voteCounts[count.OptionIndex] = count.VoteCount
+		if poll := pollsByID[count.PollID]; count.OptionIndex < len(poll.VoteCounts) {
+			poll.VoteCounts[count.OptionIndex] = count.VoteCount
 		}
 	}
 	return err

@@ -23,12 +23,14 @@ const (
 
 	resultQuery = `
 		SELECT STRAIGHT_JOIN r.id, r.tournament_id, m.profile_id, r.position, r.field_size, r.points, t.title, t.starts_at
-		FROM memberships m JOIN results r ON r.membership_id = m.id JOIN tournaments t ON t.id = r.tournament_id`
+		FROM memberships m JOIN results r FORCE INDEX (by_membership) ON r.membership_id = m.id
+			JOIN tournaments t ON t.id = r.tournament_id`
 )
 
 type resultRow struct {
 	ID           scalar.ID
 	TournamentID scalar.ID
+	StartsAt     scalar.Time
 	RowIndex     int
 	MembershipID *scalar.ID
 	Position     int
@@ -39,12 +41,13 @@ type resultRow struct {
 // ListResults returns a page of one member's placements, newest first.
 func (s *Store) ListResults(ctx context.Context, membershipID scalar.ID, page PageRequest) (memberapi.ResultPage, error) {
 	result, err := getRow[memberapi.ResultPage](ctx, s.db, `
-		SELECT COUNT(*) AS total_count, MIN(position) AS best_position FROM results WHERE membership_id = ?`, membershipID)
+		SELECT COALESCE((SELECT result_count FROM result_counts WHERE membership_id = ?), 0) AS total_count,
+			(SELECT MIN(position) FROM results WHERE membership_id = ?) AS best_position`, membershipID, membershipID)
 	if err != nil {
 		return result, err
 	}
 	order := keyset[memberapi.Result]{
-		columns:      []string{"t.starts_at", "t.id"},
+		columns:      []string{"r.starts_at", "r.tournament_id"},
 		isDescending: true,
 		getKey:       func(row *memberapi.Result) []any { return []any{&row.StartsAt, &row.TournamentID} },
 	}
@@ -71,7 +74,7 @@ func (s *Store) PutResults(ctx context.Context, club platformapi.Club, tournamen
 		if membershipIDs, err = resolvePlayers(ctx, tx, club.ID, profileIDs); err != nil {
 			return err
 		}
-		rows := buildResultRows(tournamentID, input, membershipIDs)
+		rows := buildResultRows(tournamentID, tournament.StartsAt, input, membershipIDs)
 		hasChanged, err := replaceResults(ctx, tx, tournamentID, rows)
 		isRecent := tournament.StartsAt.Add(recentResultsWindow).After(s.now().Time)
 		if err != nil || !hasChanged || len(rows) == 0 || !isRecent || !club.PublishesRankings {
@@ -88,12 +91,13 @@ func (s *Store) PutResults(ctx context.Context, club platformapi.Club, tournamen
 	return results, err
 }
 
-func buildResultRows(tournamentID scalar.ID, input platformapi.ResultsInput, membershipIDs []*scalar.ID) []resultRow {
+func buildResultRows(tournamentID scalar.ID, startsAt scalar.Time, input platformapi.ResultsInput, membershipIDs []*scalar.ID) []resultRow {
 	rows := make([]resultRow, len(input.Rows))
 	for index, row := range input.Rows {
 		rows[index] = resultRow{
 			ID:           scalar.DeriveID(tournamentID, "result "+strconv.Itoa(index)),
 			TournamentID: tournamentID,
+			StartsAt:     startsAt,
 			RowIndex:     index,
 			MembershipID: membershipIDs[index],
 			Position:     *row.Position,
@@ -122,11 +126,13 @@ func replaceResults(ctx context.Context, tx *sqlx.Tx, tournamentID scalar.ID, ro
 	if err != nil {
 		return false, err
 	}
-	if _, err := tx.ExecContext(ctx, `DELETE FROM results WHERE tournament_id = ?`, tournamentID); err != nil {
-		return false, err
-	}
 	hasChanged = !reflect.DeepEqual(indexPlacements(storedRows), indexPlacements(rows))
-	return hasChanged, insertRows(ctx, tx, `
-		INSERT INTO results (id, tournament_id, row_index, membership_id, position, field_size, points)
-		VALUES (:id, :tournament_id, :row_index, :membership_id, :position, :field_size, :points)`, rows)
+	return hasChanged, resultCounts.where(`r.tournament_id = ?`, tournamentID).change(ctx, tx, func() error {
+		if _, err := tx.ExecContext(ctx, `DELETE FROM results WHERE tournament_id = ?`, tournamentID); err != nil {
+			return err
+		}
+		return insertRows(ctx, tx, `
+			INSERT INTO results (id, tournament_id, starts_at, row_index, membership_id, position, field_size, points)
+			VALUES (:id, :tournament_id, :starts_at, :row_index, :membership_id, :position, :field_size, :points)`, rows)
+	})
 }

@@ -102,6 +102,9 @@ func (s *Store) PutTournament(ctx context.Context, id scalar.ID, input platforma
 				late_registration_end_index = :late_registration_end_index, ante_type = :ante_type`, row); err != nil {
 			return err
 		}
+		if _, err := tx.NamedExecContext(ctx, `UPDATE results SET starts_at = :starts_at WHERE tournament_id = :id`, row); err != nil {
+			return err
+		}
 		if input.Levels == nil {
 			return nil
 		}
