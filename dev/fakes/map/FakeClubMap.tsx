@@ -9,7 +9,7 @@ import {
 import Svg, { G, Path } from 'react-native-svg';
 
 import type { ClubMapProps, Coordinates } from '../../../src/adapters/types';
-import { countries, norwaySize, projectCoordinates } from './countries';
+import { norwaySize, projectCoordinates, projectCountries } from './countries';
 
 const palettes = {
   light: { sea: '#CFE4EE', norway: '#F9FBF6', land: '#E4EBE3', border: '#C2CFC6', text: '#3B4F48' },
@@ -30,6 +30,7 @@ function createCamera(userPosition: Coordinates | null) {
 /** Draws country outlines instead of Google's tiles. It can be dragged, and zoomed by buttons. */
 export function FakeClubMap(props: ClubMapProps) {
   const { pins, selectedPinId, userPosition, colorScheme, insets, Pin, onSelectPin } = props;
+  const [countries] = useState(projectCountries);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(() => createCamera(userPosition));
   if (camera.userPosition !== userPosition) setCamera(createCamera(userPosition));

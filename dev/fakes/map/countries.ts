@@ -37,12 +37,13 @@ const projection = geoConicConformal()
 
 const formatPath = geoPath(projection).digits(1);
 
-export const countries = feature(topology, topology.objects.countries).features.flatMap(
-  (country) => {
+/** Too slow to run at import, where it would delay every launch of the preview. */
+export function projectCountries() {
+  return feature(topology, topology.objects.countries).features.flatMap((country) => {
     const path = formatPath(country);
     return path ? [{ name: country.properties.name, path }] : [];
-  },
-);
+  });
+}
 
 export function projectCoordinates({ lat, lng }: Coordinates): Point {
   const [x, y] = projection([lng, lat]) ?? [0, 0];

@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { QueueEntry } from '../write-queue/types';
+import type { QueueEntry, Write } from '../write-queue/types';
 import type { LocalState } from './localState';
 import type { MemberSession } from './memberSession';
 
@@ -17,8 +18,12 @@ export function useIsOffline(): boolean {
   return useStore(useSession().connectivity.store, (state) => state.isOffline);
 }
 
-export function useQueueEntries(): QueueEntry[] {
-  return useStore(useSession().writeQueue.store, (state) => state.entries);
+/** With `isRelevant`, the caller renders again only when the entries that match it change. */
+export function useQueueEntries(isRelevant: (write: Write) => boolean = () => true): QueueEntry[] {
+  return useStore(
+    useSession().writeQueue.store,
+    useShallow(({ entries }) => entries.filter(({ write }) => isRelevant(write))),
+  );
 }
 
 export function useLocalState<Value>(selectValue: (state: LocalState) => Value): Value {

@@ -50,7 +50,7 @@ interface ContentProps {
 function LiveContent({ clubId, selectedId, onSelect }: ContentProps) {
   const { t } = useTranslation();
   const query = useEventList(clubId, 'tournament', 'upcoming');
-  const entries = useQueueEntries();
+  const entries = useQueueEntries((write) => write.kind === 'attendance');
 
   const tournaments = getItems(query.data);
   const liveTournaments = tournaments.filter(isLive);

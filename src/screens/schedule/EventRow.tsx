@@ -19,7 +19,7 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
   const { serverTime } = useSession();
   const { isAttending, isPending, attendeeCount } = applyPendingAttendance(
     event,
-    useQueueEntries(),
+    useQueueEntries((write) => write.kind === 'attendance' && write.eventId === event.id),
   );
   const { id, clubId, startsAt, status } = event;
   const isCancelled = status === 'cancelled';
