@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import {
@@ -6,7 +6,7 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -68,6 +68,12 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const dragOffset = useSharedValue(0);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  /** A form in a sheet ends with its text field and button, which the keyboard can push out of view. */
+  function revealLastField() {
+    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
   useRegisterSheet();
 
   const dragGesture = usePanGesture({
@@ -118,6 +124,8 @@ function SheetPanel({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
+            onLayout={revealLastField}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

@@ -25,7 +25,7 @@ export const messages = {
     send: 'Send',
     counter: '{{length}} / {{limit}}',
     counterLabel: '{{length}} of {{limit}} characters',
-    tooLong: 'Too long. The limit is {{limit}} characters.',
+    tooLong: 'Too long to send.',
   },
   menu: 'Conversation options',
   mute: 'Turn off messages from this club',
@@ -33,7 +33,7 @@ export const messages = {
   unmute: 'Turn messages back on',
   unmuteHint: 'You and the club can write to each other again.',
   mutedTitle: 'Messages are turned off',
-  mutedMessage: "The club can't write to you, and you can't write to it.",
+  mutedMessage: "You and the club can't write to each other.",
   report: {
     title: 'Report conversation',
     hint: 'Ask Kløver to review this conversation.',

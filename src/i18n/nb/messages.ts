@@ -27,7 +27,7 @@ export const messages: typeof english = {
     send: 'Send',
     counter: '{{length}} / {{limit}}',
     counterLabel: '{{length}} av {{limit}} tegn',
-    tooLong: 'For langt. Grensen er {{limit}} tegn.',
+    tooLong: 'Teksten er for lang.',
   },
   menu: 'Valg for samtalen',
   mute: 'Slå av meldinger fra denne klubben',
@@ -35,7 +35,7 @@ export const messages: typeof english = {
   unmute: 'Slå på meldinger igjen',
   unmuteHint: 'Du og klubben kan skrive til hverandre igjen.',
   mutedTitle: 'Meldinger er slått av',
-  mutedMessage: 'Klubben kan ikke skrive til deg, og du kan ikke skrive til den.',
+  mutedMessage: 'Du og klubben kan ikke skrive til hverandre.',
   report: {
     title: 'Rapporter samtalen',
     hint: 'Be Kløver om å se på denne samtalen.',

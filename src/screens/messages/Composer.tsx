@@ -20,19 +20,22 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
     <BottomBar>
       <LengthCounter text={body} />
       <View style={styles.row}>
-        <TextInput
-          multiline
-          aria-label={t('messages.composer.label')}
-          placeholder={t('messages.composer.label')}
-          value={body}
-          onChangeText={setBody}
-          maxLength={MAX_DRAFT_LENGTH}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textTertiary}
-          cursorColor={colors.brand}
-          style={styles.input}
-        />
+        <View style={styles.field}>
+          <TextInput
+            multiline
+            aria-label={t('messages.composer.label')}
+            placeholder={t('messages.composer.label')}
+            value={body}
+            onChangeText={setBody}
+            maxLength={MAX_DRAFT_LENGTH}
+            keyboardAppearance={scheme}
+            hitSlop={spacing.sm}
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.textTertiary}
+            cursorColor={colors.brand}
+            style={styles.input}
+          />
+        </View>
         <Touchable
           aria-label={t('messages.composer.send')}
           disabled={!canSend}
@@ -49,17 +52,21 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
+  // The field's padding keeps text that has scrolled clear of the border.
+  field: {
     flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 126,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingVertical: 6,
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.background,
+  },
+  input: {
+    minHeight: 34,
+    maxHeight: 107,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 7,
+    paddingBottom: 7,
     color: colors.textPrimary,
     fontFamily: fontFamilies.regular,
     fontSize: 16,

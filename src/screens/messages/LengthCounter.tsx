@@ -21,7 +21,7 @@ export function LengthCounter({ text }: { text: string }) {
   return (
     <View style={styles.row}>
       <View style={styles.error}>
-        <InlineError message={isTooLong ? t('messages.composer.tooLong', values) : null} />
+        <InlineError message={isTooLong ? t('messages.composer.tooLong') : null} />
       </View>
       <Text
         aria-label={t('messages.composer.counterLabel', values)}

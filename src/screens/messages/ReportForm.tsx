@@ -2,7 +2,14 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Field, InlineError, RadioRow, TextField } from '../../components/ui';
+import {
+  Button,
+  Field,
+  InlineError,
+  RadioRow,
+  TextField,
+  type IconName,
+} from '../../components/ui';
 import { getErrorMessage } from '../../lib/api/errorMessage';
 import type { ReportReason } from '../../lib/api/types';
 import { useShowNotice } from '../../lib/appContext';
@@ -11,7 +18,11 @@ import { useIsOffline } from '../../lib/session/sessionContext';
 import { LengthCounter } from './LengthCounter';
 import { isWithinLimit } from './textLimit';
 
-const REASONS: ReportReason[] = ['spam', 'harassment', 'other'];
+const REASONS: { reason: ReportReason; icon: IconName }[] = [
+  { reason: 'spam', icon: 'megaphone-outline' },
+  { reason: 'harassment', icon: 'hand-left-outline' },
+  { reason: 'other', icon: 'help-circle-outline' },
+];
 
 export function useReportForm() {
   return useForm<{ reason: ReportReason; text: string }>({ defaultValues: { text: '' } });
@@ -56,9 +67,10 @@ export function ReportForm({ form, threadId, onSent }: Props) {
         render={({ field, fieldState }) => (
           <Field label={t('messages.report.reason')} error={fieldState.error?.message}>
             <View role="radiogroup" aria-label={t('messages.report.reason')}>
-              {REASONS.map((reason) => (
+              {REASONS.map(({ reason, icon }) => (
                 <RadioRow
                   key={reason}
+                  icon={icon}
                   title={t(`messages.report.reasons.${reason}`)}
                   isSelected={reason === field.value}
                   onPress={() => field.onChange(reason)}

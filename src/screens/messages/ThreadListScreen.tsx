@@ -20,12 +20,13 @@ export function ThreadListScreen() {
   const { t } = useTranslation();
   const hasClub = useMe().memberships.length > 0;
   const count = useUnreadCount();
+  const overline = count > 0 ? t('messages.unreadCount', { count }) : t('messages.yourClubs');
 
   return (
     <Screen>
       <Header
         title={t('common.tabs.Messages')}
-        overline={count > 0 ? t('messages.unreadCount', { count }) : t('messages.yourClubs')}
+        overline={hasClub ? overline : t('common.appName')}
         trailing={<PlayerCodeButton />}
       />
       {hasClub ? <ThreadList /> : <MembershipGate membership={null}>{() => null}</MembershipGate>}

@@ -122,7 +122,7 @@ describe('Reporting', () => {
 
     await press('Send report');
 
-    expect(screen.getByText('Too long. The limit is 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Too long to send.')).toBeOnTheScreen();
     expect(getReports(app)).toEqual([]);
   });
 

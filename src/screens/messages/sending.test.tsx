@@ -125,7 +125,7 @@ describe('The length limit', () => {
     await sendMessage(text);
 
     expect(server.messages).toEqual([]);
-    expect(screen.getByText('Too long. The limit is 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Too long to send.')).toBeOnTheScreen();
     expect(getComposer()).toHaveDisplayValue(text);
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createContentApp, launchOnNews, scrollList } from '../../testing/contentApp';
 import { bergenClub, buildMembership } from '../../testing/fixtures';
@@ -140,6 +140,17 @@ describe('A feed of 1,000 posts', () => {
     await scrollList(2600);
 
     expect(screen.getByText('Post 31')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the post of a tapped notification', async () => {
+    const app = await launchOnNews({ posts: buildPosts(1000) });
+    expect(screen.queryByText('Post 20')).toBeNull();
+    const data = { category: 'news', clubId: 'oslo', target: 'news', targetId: 'post-20' } as const;
+
+    await act(() => app.device.emitPush({ title: '', body: '', data, isOpened: true }));
+    await advanceTime(0);
+
+    expect(await screen.findByText('Post 20')).toBeOnTheScreen();
   });
 
   it('refetches at most two pages once the member has left it', async () => {

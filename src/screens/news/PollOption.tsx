@@ -13,11 +13,20 @@ interface Props {
   /** Null while the results are withheld. */
   percentage: number | null;
   isSelected: boolean;
+  /** True for the member's choice while the poll is open, and for the winners once it is closed. */
+  isHighlighted: boolean;
   isClosed: boolean;
   onPress: () => void;
 }
 
-export function PollOption({ label, percentage, isSelected, isClosed, onPress }: Props) {
+export function PollOption({
+  label,
+  percentage,
+  isSelected,
+  isHighlighted,
+  isClosed,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const percentageText =
@@ -36,7 +45,7 @@ export function PollOption({ label, percentage, isSelected, isClosed, onPress }:
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
-      <Animated.View style={[styles.bar, isSelected && styles.selectedBar, barStyle]} />
+      <Animated.View style={[styles.bar, isHighlighted && styles.highlightedBar, barStyle]} />
       <View style={styles.content}>
         {isSelected && <Icon name="checkmark-circle" color="brand" />}
         {!isSelected && !isClosed && <Icon name="ellipse-outline" />}
@@ -44,7 +53,7 @@ export function PollOption({ label, percentage, isSelected, isClosed, onPress }:
           {label}
         </Text>
         {percentageText !== null && (
-          <Text weight="semibold" color={isSelected ? 'brand' : 'textSecondary'} isTabular>
+          <Text weight="semibold" color={isHighlighted ? 'brand' : 'textSecondary'} isTabular>
             {percentageText}
           </Text>
         )}
@@ -53,7 +62,7 @@ export function PollOption({ label, percentage, isSelected, isClosed, onPress }:
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   option: {
     overflow: 'hidden',
     borderRadius: radii.control,
@@ -61,8 +70,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   selectedOption: { borderColor: colors.brand },
-  bar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.surfaceVariant },
-  selectedBar: { backgroundColor: colors.brandContainer },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: scheme === 'dark' ? colors.outline : colors.surfaceVariant,
+  },
+  highlightedBar: { backgroundColor: colors.brandContainer },
   content: {
     minHeight: MIN_TOUCH_SIZE - 2,
     flexDirection: 'row',

@@ -9,6 +9,10 @@ import { PollOption } from './PollOption';
 import { PollStatus } from './PollStatus';
 import { usePoll } from './usePoll';
 
+function isWinner({ voteCounts }: Poll, optionIndex: number): boolean {
+  return voteCounts !== null && voteCounts[optionIndex] === Math.max(1, ...voteCounts);
+}
+
 export function PollSection({ clubId, poll }: { clubId: string; poll: WithPending<Poll> }) {
   const { isClosed, selectedIndex, castVote } = usePoll(clubId, poll);
   const percentages = poll.voteCounts && getPercentages(poll.voteCounts);
@@ -23,6 +27,7 @@ export function PollSection({ clubId, poll }: { clubId: string; poll: WithPendin
             label={label}
             percentage={percentages?.[index] ?? null}
             isSelected={index === selectedIndex}
+            isHighlighted={isClosed ? isWinner(poll, index) : index === selectedIndex}
             isClosed={isClosed}
             onPress={() => void castVote(index)}
           />

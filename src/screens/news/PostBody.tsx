@@ -10,8 +10,14 @@ const COLLAPSED_LINE_COUNT = 4;
 /** A longer body takes more than `COLLAPSED_LINE_COUNT` lines on the widest phone. */
 const MAX_SHORT_BODY_LENGTH = 280;
 
+/** A collapsed body has no blank lines, which could leave the ellipsis on a line of its own. */
+function removeBlankLines(body: string): string {
+  return body.replace(/\n\s*\n/g, '\n');
+}
+
 function isLongBody(body: string): boolean {
-  return body.length > MAX_SHORT_BODY_LENGTH || body.split('\n').length > COLLAPSED_LINE_COUNT + 2;
+  const text = removeBlankLines(body);
+  return text.length > MAX_SHORT_BODY_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT + 2;
 }
 
 interface Props {
@@ -27,7 +33,7 @@ export function PostBody({ body, isExpanded, onExpandedChange }: Props) {
   return (
     <>
       <LinkedText
-        text={body}
+        text={isExpanded ? body : removeBlankLines(body)}
         color="textSecondary"
         numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
       />

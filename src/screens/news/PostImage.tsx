@@ -25,7 +25,7 @@ export function PostImage({ path, title }: { path: string; title: string }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const isOffline = useIsOffline();
-  const [aspectRatio, setAspectRatio] = useState(FRAME_ASPECT_RATIO);
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [isWhole, setIsWhole] = useState(false);
   const [failure, setFailure] = useState<{ wasOffline: boolean } | null>(null);
   // A picture that failed for lack of a connection loads again when the connection returns.
@@ -44,8 +44,13 @@ export function PostImage({ path, title }: { path: string; title: string }) {
   }
 
   return (
-    <View style={[styles.frame, { aspectRatio: isWhole ? aspectRatio : FRAME_ASPECT_RATIO }]}>
-      <Icon name="image-outline" size={36} />
+    <View
+      style={[
+        styles.frame,
+        { aspectRatio: isWhole && aspectRatio !== null ? aspectRatio : FRAME_ASPECT_RATIO },
+      ]}
+    >
+      {aspectRatio === null && <Icon name="image-outline" size={36} />}
       <ServerImage
         path={path}
         accessible
@@ -55,7 +60,7 @@ export function PostImage({ path, title }: { path: string; title: string }) {
         onError={() => setFailure({ wasOffline: isOffline })}
         style={StyleSheet.absoluteFill}
       />
-      {isCropped(aspectRatio) && (
+      {aspectRatio !== null && isCropped(aspectRatio) && (
         <View style={styles.sizeButton}>
           <IconButton
             variant="floating"
