@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Gradient, Icon, Touchable } from '../../components/ui';
@@ -10,10 +10,17 @@ import { useComposerForm } from './useComposerForm';
 /** In UTF-16 units, and far above any valid message. It keeps a huge paste out of storage. */
 const MAX_DRAFT_LENGTH = 50_000;
 
+/** The input's share of the window. A taller one would not fit between the header and the keyboard. */
+const MAX_HEIGHT_FRACTION = 1 / 8;
+
+/** Keeps the placeholder on one line, and two lines of text in view, on the smallest phone. */
+const MAX_FONT_SCALE = 1.4;
+
 export function Composer({ threadId, onSent }: { threadId: string; onSent: () => void }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const { body, setBody, canSend, send } = useComposerForm(threadId, onSent);
 
   return (
@@ -30,10 +37,10 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
             maxLength={MAX_DRAFT_LENGTH}
             keyboardAppearance={scheme}
             hitSlop={spacing.sm}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textTertiary}
             cursorColor={colors.brand}
-            style={styles.input}
+            style={[styles.input, { maxHeight }]}
           />
         </View>
         <Touchable
@@ -63,7 +70,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   input: {
     minHeight: 34,
-    maxHeight: 107,
     paddingHorizontal: spacing.lg,
     paddingTop: 7,
     paddingBottom: 7,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineError, Text } from '../../components/ui';
+import { Text, useAnnouncement } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import { countCharacters } from '../../lib/text';
 import { spacing } from '../../theme';
@@ -9,26 +9,30 @@ import { MAX_TEXT_LENGTH } from './textLimit';
 
 const MIN_COUNTED_LENGTH = 1800;
 
+/** The counter sits above the keyboard, so its text grows less than the content's. */
+const TEXT_PROPS = { variant: 'caption', weight: 'semibold', maxFontSizeMultiplier: 1.2 } as const;
+
 /** Shows the length of `text` once it nears the limit, and an error beyond it. */
 export function LengthCounter({ text }: { text: string }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const length = countCharacters(text);
+  const error = length > MAX_TEXT_LENGTH ? t('messages.composer.tooLong') : null;
+  useAnnouncement(error);
   if (length < MIN_COUNTED_LENGTH) return null;
 
-  const isTooLong = length > MAX_TEXT_LENGTH;
   const values = { length: formatNumber(length), limit: formatNumber(MAX_TEXT_LENGTH) };
   return (
     <View style={styles.row}>
-      <View style={styles.error}>
-        <InlineError message={isTooLong ? t('messages.composer.tooLong') : null} />
-      </View>
+      {error !== null && (
+        <Text {...TEXT_PROPS} role="alert" color="error" style={styles.error}>
+          {error}
+        </Text>
+      )}
       <Text
+        {...TEXT_PROPS}
         aria-label={t('messages.composer.counterLabel', values)}
-        variant="caption"
-        weight="semibold"
-        color={isTooLong ? 'error' : 'textTertiary'}
-        maxFontSizeMultiplier={1.4}
+        color={error === null ? 'textTertiary' : 'error'}
         isTabular
       >
         {t('messages.composer.counter', values)}
@@ -38,6 +42,6 @@ export function LengthCounter({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
   error: { flex: 1 },
 });

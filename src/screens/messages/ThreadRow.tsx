@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
-import { Card, Icon, Text } from '../../components/ui';
+import { Card, Icon, Text, useIsTextLarge } from '../../components/ui';
 import { capitalize, useFormatters } from '../../i18n/format';
 import { createStyles, radii, spacing, type ColorName } from '../../theme';
 import type { ThreadSummary } from './threadSummaries';
@@ -22,6 +22,7 @@ export function ThreadRow({ summary }: { summary: ThreadSummary }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { membership, unreadCount, lastSentAt, preview } = summary;
   const { club, messagesMuted } = membership;
@@ -44,8 +45,8 @@ export function ThreadRow({ summary }: { summary: ThreadSummary }) {
     <Card onPress={() => navigation.navigate('Thread', { clubId: club.id })} style={styles.card}>
       <ClubLogo club={club} size={48} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.text}>
+        <View style={!isTextLarge && styles.line}>
+          <Text variant="cardTitle" numberOfLines={2} style={!isTextLarge && styles.text}>
             {club.name}
           </Text>
           {lastSentAt !== null && (
@@ -81,7 +82,7 @@ export function ThreadRow({ summary }: { summary: ThreadSummary }) {
               aria-label={t('messages.unreadCount', { count: unreadCount })}
               style={styles.badge}
             >
-              <Text variant="footnote" weight="bold" color="surface" maxFontSizeMultiplier={1.4}>
+              <Text variant="footnote" weight="bold" color="surface" maxFontSizeMultiplier={1.2}>
                 {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
               </Text>
             </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { Icon, Text, Touchable } from '../../components/ui';
+import { Icon, Text, Touchable, useIsTextLarge } from '../../components/ui';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
 /** Reanimated skips the animation when the system asks for reduced motion. */
@@ -29,6 +29,7 @@ export function PollOption({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const percentageText =
     percentage === null ? null : t('news.poll.percentage', { value: percentage });
   const barStyle = useAnimatedStyle(() => ({
@@ -49,14 +50,16 @@ export function PollOption({
       <View style={styles.content}>
         {isSelected && <Icon name="checkmark-circle" color="brand" />}
         {!isSelected && !isClosed && <Icon name="ellipse-outline" />}
-        <Text weight="semibold" style={styles.label}>
-          {label}
-        </Text>
-        {percentageText !== null && (
-          <Text weight="semibold" color={isHighlighted ? 'brand' : 'textSecondary'} isTabular>
-            {percentageText}
+        <View style={[styles.texts, !isTextLarge && styles.inlineTexts]}>
+          <Text weight="semibold" style={styles.label}>
+            {label}
           </Text>
-        )}
+          {percentageText !== null && (
+            <Text weight="semibold" color={isHighlighted ? 'brand' : 'textSecondary'} isTabular>
+              {percentageText}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -86,5 +89,12 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  label: { flex: 1 },
+  texts: { flex: 1 },
+  inlineTexts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 10,
+  },
+  label: { flexShrink: 1 },
 }));
