@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   quotedNickname: '«{{nickname}}»',
   editProfile: 'Rediger profil',
-  playerCodeHint: 'Vis den ved buy-in. Virker uten nett.',
+  playerCodeHint: 'Vis ved buy-in. Virker uten nett.',
   myClubs: 'Mine klubber',
   joinFirstClub: 'Bli med i en klubb',
   results: 'Resultater',

@@ -9,7 +9,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import {
   Button,
   Card,
-  Icon,
   ListGroup,
   ListRow,
   SectionLabel,
@@ -98,7 +97,6 @@ function ClubRow({ club, relation, onPress }: RowProps) {
           </View>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} />
     </Card>
   );
 }
