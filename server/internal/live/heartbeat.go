@@ -2,6 +2,7 @@ package live
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -36,25 +37,32 @@ func (b heartbeat) selectFrames(s *socket) (frames []*websocket.PreparedMessage)
 	return append(frames, b.frame)
 }
 
-// sendDueHeartbeats resends the running clocks with each heartbeat, which repairs a lost event. If
-// they cannot be read it sends nothing, so the app stops showing its clock as live.
+// sendDueHeartbeats sends nothing if MySQL cannot be read, so the app stops showing its clock as live.
 func (h *Hub) sendDueHeartbeats(ctx context.Context) {
 	if h.sockets.countSockets() == 0 {
 		return
 	}
 	queryContext, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
-	clocks, err := h.options.Store.ListLiveClocks(queryContext)
+	if err := h.sendHeartbeatBatch(queryContext, time.Now()); err != nil && ctx.Err() == nil {
+		h.options.Logger.ErrorContext(ctx, "send heartbeats", "error", err)
+	}
+}
+
+// sendHeartbeatBatch resends the running clocks with each heartbeat, which repairs a lost event.
+func (h *Hub) sendHeartbeatBatch(ctx context.Context, now time.Time) error {
+	if err := h.checkAccess(ctx, now); err != nil {
+		return fmt.Errorf("check access: %w", err)
+	}
+	clocks, err := h.options.Store.ListLiveClocks(ctx)
 	if err != nil {
-		if ctx.Err() == nil {
-			h.options.Logger.ErrorContext(ctx, "read live clocks", "error", err)
-		}
-		return
+		return fmt.Errorf("read live clocks: %w", err)
 	}
 	beat := heartbeat{clocksByClubID: map[scalar.ID][]clockFrame{}, frame: h.prepareFrame(eventHeartbeat, nil)}
 	for _, clock := range clocks {
 		beat.clocksByClubID[clock.ClubID] = append(beat.clocksByClubID[clock.ClubID],
 			clockFrame{clock.TournamentID, h.prepareFrame(eventClock, clock.ClockState)})
 	}
-	h.sockets.sendHeartbeats(beat, time.Now(), h.options.HeartbeatInterval)
+	h.sockets.sendHeartbeats(beat, now, h.options.HeartbeatInterval)
+	return nil
 }

@@ -33,6 +33,52 @@ func TestHeartbeatRepairsALostClockEvent(t *testing.T) {
 	assert.Equal(t, "heartbeat", socket.ReadEvent().Type)
 }
 
+// Changing a row directly has the effect of an instance that dies between its commit and its publish.
+func TestHeartbeatRepairsALostAccessChange(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct {
+		statement         string
+		expectedCloseCode int
+	}{
+		"sign-out":        {`DELETE FROM sessions`, 4401},
+		"expired session": {`UPDATE sessions SET expires_at = created_at`, 4401},
+		"suspension":      {`UPDATE memberships SET suspended_at = joined_at`, websocket.CloseServiceRestart},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := servertest.Start(t, withFrequentHeartbeats)
+			socket := server.AddMember(server.CreateClub()).OpenSocket()
+
+			server.DB.MustExec(testCase.statement)
+
+			assert.Equal(t, testCase.expectedCloseCode, socket.ReadUntilClose())
+		})
+	}
+}
+
+func TestHeartbeatRepairsALostEndOfASuspension(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, withFrequentHeartbeats)
+	member := server.AddMember(server.CreateClub())
+	server.DB.MustExec(`UPDATE memberships SET suspended_at = joined_at`)
+	socket := member.OpenSocket()
+
+	server.DB.MustExec(`UPDATE memberships SET suspended_at = NULL`)
+
+	assert.Equal(t, websocket.CloseServiceRestart, socket.ReadUntilClose())
+}
+
+func TestHeartbeatsKeepTheSocketOfAProfileWithoutAClubOpen(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, withFrequentHeartbeats)
+	socket := server.SignUp().OpenSocket()
+
+	for range 3 {
+		assert.Equal(t, "heartbeat", socket.ReadEvent().Type)
+	}
+}
+
 func TestLosingRedisClosesSocketsUntilItIsBack(t *testing.T) {
 	t.Parallel()
 	var proxy servertest.Proxy

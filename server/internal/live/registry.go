@@ -101,18 +101,30 @@ func (r *registry) remove(s *socket, closeCode int) {
 	r.removeLocked(s, closeCode)
 }
 
-// sendHeartbeats sends beat to each socket whose heartbeat is due at now, and schedules its next one.
-func (r *registry) sendHeartbeats(beat heartbeat, now time.Time, interval time.Duration) {
+// listDueSockets returns the sockets whose heartbeat is due at now.
+func (r *registry) listDueSockets(now time.Time) (dueSockets []*socket) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	for _, sockets := range r.byProfile {
 		for s := range sockets {
-			if overdue := now.Sub(s.nextHeartbeatAt); overdue >= 0 {
-				s.nextHeartbeatAt = now.Add(interval - overdue%interval)
-				for _, frame := range beat.selectFrames(s) {
-					r.sendLocked(s, frame)
-				}
+			if !now.Before(s.nextHeartbeatAt) {
+				dueSockets = append(dueSockets, s)
 			}
+		}
+	}
+	return dueSockets
+}
+
+// sendHeartbeats sends beat to each socket whose heartbeat is due at now, and schedules its next one.
+func (r *registry) sendHeartbeats(beat heartbeat, now time.Time, interval time.Duration) {
+	dueSockets := r.listDueSockets(now)
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	for _, s := range dueSockets {
+		overdue := now.Sub(s.nextHeartbeatAt)
+		s.nextHeartbeatAt = now.Add(interval - overdue%interval)
+		for _, frame := range beat.selectFrames(s) {
+			r.sendLocked(s, frame)
 		}
 	}
 }

@@ -35,6 +35,9 @@ type socket struct {
 	clubAccess      map[scalar.ID]bool
 	nextHeartbeatAt time.Time
 	isRemoved       bool
+	// hadClubMismatch is true if clubAccess differed from MySQL at the last heartbeat. One mismatch
+	// is tolerated, because the change's event may be on its way.
+	hadClubMismatch bool
 
 	queueMutex sync.Mutex
 	sendQueue  []*websocket.PreparedMessage

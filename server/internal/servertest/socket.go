@@ -122,6 +122,19 @@ func (s *Socket) RequireClose(code int) {
 	require.True(s.t, websocket.IsCloseError(err, code), "expected close code %d, got frame %q and error %v", code, payload, err)
 }
 
+// ReadUntilClose skips the remaining events, and returns the socket's close code.
+func (s *Socket) ReadUntilClose() int {
+	s.t.Helper()
+	var err error
+	WaitUntil(s.t, "the socket is closed", func() bool {
+		_, err = s.readFrame()
+		return err != nil
+	})
+	var closeError *websocket.CloseError
+	require.ErrorAs(s.t, err, &closeError)
+	return closeError.Code
+}
+
 // readFrame skips the markers for the profile's other sockets.
 func (s *Socket) readFrame() ([]byte, error) {
 	if err := s.Conn.SetReadDeadline(time.Now().Add(Timeout)); err != nil {

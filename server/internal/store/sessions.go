@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/jmoiron/sqlx"
@@ -9,7 +10,11 @@ import (
 	"klover/server/internal/scalar"
 )
 
-const sessionLifetime = 90 * 24 * time.Hour
+const (
+	sessionLifetime = 90 * 24 * time.Hour
+	// sessionBatchSize bounds the length of an IN list.
+	sessionBatchSize = 500
+)
 
 // Session is one sign-in on one device.
 type Session struct {
@@ -35,6 +40,34 @@ func (s *Store) IsSessionValid(ctx context.Context, session Session) (bool, erro
 	return getRow[bool](ctx, s.db, `
 		SELECT EXISTS (SELECT 1 FROM sessions WHERE id = ? AND profile_id = ? AND expires_at > ?)`,
 		session.ID, session.ProfileID, s.now())
+}
+
+// ListSessionClubIDs has a key for each of sessionIDs that is valid. Its value is the clubs in which
+// the session's profile has an active membership.
+func (s *Store) ListSessionClubIDs(ctx context.Context, sessionIDs []scalar.ID) (map[scalar.ID][]scalar.ID, error) {
+	type sessionClub struct {
+		SessionID scalar.ID
+		ClubID    *scalar.ID
+	}
+	clubIDsBySessionID := make(map[scalar.ID][]scalar.ID, len(sessionIDs))
+	for batch := range slices.Chunk(sessionIDs, sessionBatchSize) {
+		rows, err := selectRowsIn[sessionClub](ctx, s.db, `
+			SELECT s.id AS session_id, m.club_id
+			FROM sessions s FORCE INDEX (PRIMARY)
+			LEFT JOIN memberships m ON m.profile_id = s.profile_id AND m.status = 'active'
+			WHERE s.expires_at > ? AND s.id IN (?)`, batch, s.now())
+		if err != nil {
+			return nil, err
+		}
+		for _, row := range rows {
+			clubIDs := clubIDsBySessionID[row.SessionID]
+			if row.ClubID != nil {
+				clubIDs = append(clubIDs, *row.ClubID)
+			}
+			clubIDsBySessionID[row.SessionID] = clubIDs
+		}
+	}
+	return clubIDsBySessionID, nil
 }
 
 // ExtendSession restarts the session's lifetime.
