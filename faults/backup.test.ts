@@ -5,7 +5,6 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { repositoryRoot, runCommand, type Environment } from '../scripts/lib/commands.ts';
-import { createApiClient } from '../src/lib/api/client.ts';
 import {
   databaseName,
   firstInstance,
@@ -14,7 +13,7 @@ import {
   runDirectory,
 } from './support/cluster.ts';
 import { platformApiKey, startInstance } from './support/instances.ts';
-import { createMember, type Member } from './support/members.ts';
+import { createMember, createMemberApi, type Member } from './support/members.ts';
 import { createClub } from './support/Platform.ts';
 import { HOST } from './support/ports.ts';
 import { connectSockets } from './support/SocketClient.ts';
@@ -70,7 +69,7 @@ async function downloadFile(apiUrl: string, { token }: Member, fileId: string) {
 void test('a backup taken as documented restores into a working server', async (t) => {
   const platform = await createClub(firstInstance.url);
   const member = await createMember(platform.clubId);
-  const api = createApiClient({ apiUrl: firstInstance.url, getToken: () => member.token });
+  const api = createMemberApi(member);
   const clock = await platform.updateClock(await platform.startTournament());
   const fileId = await uploadImage(platform.clubId);
   await platform.putNewsPost(randomUUID(), { imageFileId: fileId });
@@ -80,7 +79,7 @@ void test('a backup taken as documented restores into a working server', async (
 
   const restored = await startRestoredInstance();
   t.after(() => restored.service.stop('SIGKILL'));
-  const restoredApi = createApiClient({ apiUrl: restored.url, getToken: () => member.token });
+  const restoredApi = createMemberApi(member, restored);
 
   await t.test('the session opens the same profile', async () => {
     assert.deepEqual(await restoredApi.get('/me'), await api.get('/me'));
@@ -104,6 +103,8 @@ void test('a backup taken as documented restores into a working server', async (
   await t.test('a socket gets the running clock', async (t) => {
     const clients = await connectSockets(t, restored.url, [member]);
 
-    await waitUntil('the socket has the clock', () => clients.every((c) => c.hasClock(clock)));
+    await waitUntil('the socket has the clock', () =>
+      clients.every((client) => client.hasClock(clock)),
+    );
   });
 });

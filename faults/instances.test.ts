@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test, type TestContext } from 'node:test';
 
 import { withId } from '../e2e/support/platform.ts';
-import { createApiClient } from '../src/lib/api/client.ts';
 import type { SocketEvent } from '../src/lib/api/types.ts';
 import { firstInstance, secondInstance } from './support/cluster.ts';
-import { createMember } from './support/members.ts';
+import { createMember, createMemberApi } from './support/members.ts';
 import { createClub } from './support/Platform.ts';
 import { SocketClient } from './support/SocketClient.ts';
 import { waitUntil } from './support/waiting.ts';
@@ -54,9 +53,8 @@ void test('a suspension stops the club events on the other instance', async (t) 
 
 void test('a sign-out closes the socket on the other instance before the next event', async (t) => {
   const { platform, member, client } = await connectAcrossInstances(t);
-  const api = createApiClient({ apiUrl: firstInstance.url, getToken: () => member.token });
 
-  await api.post('/auth/sign-out');
+  await createMemberApi(member).post('/auth/sign-out');
   await platform.startTournament();
 
   await waitUntil('the socket is closed as unauthorized', () => client.isSignedOut);

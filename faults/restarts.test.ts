@@ -4,9 +4,8 @@ import { test } from 'node:test';
 
 import type { RowDataPacket } from 'mysql2';
 
-import { createApiClient } from '../src/lib/api/client.ts';
 import { databaseName, firstInstance, mysql, secondInstance } from './support/cluster.ts';
-import { createMember, createMembers } from './support/members.ts';
+import { createMember, createMemberApi, createMembers } from './support/members.ts';
 import { createClub } from './support/Platform.ts';
 import { acceptsConnections } from './support/ports.ts';
 import { isShortRun, size } from './support/settings.ts';
@@ -36,8 +35,9 @@ void test(`${size.reconnectingClientCount} sockets are served again after a rest
 
 void test('SIGTERM finishes a request in flight', async (t) => {
   const { clubId } = await createClub(firstInstance.url);
-  const { token, threadId } = await createMember(clubId);
-  const api = createApiClient({ apiUrl: firstInstance.url, getToken: () => token });
+  const member = await createMember(clubId);
+  const { threadId } = member;
+  const api = createMemberApi(member);
   // The row lock keeps the request in its transaction until the shutdown has begun.
   const connection = await mysql.connectAsRoot(databaseName);
   t.after(() => connection.end());

@@ -13,7 +13,7 @@ import { waitUntil } from './support/waiting.ts';
 
 const MEBIBYTE = 2 ** 20;
 const READER_COUNT = 10;
-/** With the largest structure, this sends about 7 MiB to each socket. */
+/** With the largest structure, this sends about 5 MiB to each socket. */
 const UPDATE_COUNT = 80;
 const MAX_MEMORY_GROWTH_BYTES = 100 * MEBIBYTE;
 const MAX_BUFFERED_BYTES_PER_SOCKET = MEBIBYTE;
@@ -46,7 +46,9 @@ void test(`${size.stalledClientCount} clients stop reading`, async (t) => {
       await platform.putTournament(tournament.id, { status: 'running', levels });
       const startMs = performance.now();
       const clock = await platform.updateClock(tournament);
-      await waitUntil('every reader has the clock', () => readers.every((r) => r.hasClock(clock)));
+      await waitUntil('every reader has the clock', () =>
+        readers.every((reader) => reader.hasClock(clock)),
+      );
       slowestDeliveryMs = Math.max(slowestDeliveryMs, performance.now() - startMs);
       peakMemoryBytes = Math.max(peakMemoryBytes, await getMetric('process_resident_memory_bytes'));
     }

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 
 import type { Write } from '../src/lib/write-queue/types.ts';
 import { relay } from './support/cluster.ts';
+import { createMemberApi } from './support/members.ts';
 import { waitUntil } from './support/waiting.ts';
-import { createDirectApi, runWriteScenario } from './support/writeScenario.ts';
+import { runWriteScenario } from './support/writeScenario.ts';
 
 const query = { limit: 200 };
 
@@ -30,7 +31,7 @@ void test('writes through killed instances, MySQL and Redis, and dropped respons
   await t.test('every acknowledged message is stored once, in order', async () => {
     for (const { member, acknowledgedWrites } of clients) {
       const options = { id: member.threadId, query };
-      const { items } = await createDirectApi(member).get('/threads/{id}/messages', options);
+      const { items } = await createMemberApi(member).get('/threads/{id}/messages', options);
 
       assert.deepEqual(
         items.map(({ body }) => body).reverse(),
@@ -42,11 +43,12 @@ void test('writes through killed instances, MySQL and Redis, and dropped respons
   await t.test('the last acknowledged attendance is stored and counted', async () => {
     const states = clients.map(({ member, acknowledgedWrites }) => {
       const writes = selectWrites(acknowledgedWrites, 'attendance');
-      return { member, attendance: new Map(writes.map((w) => [w.eventId, w.isAttending])) };
+      const attendance = new Map(writes.map((write) => [write.eventId, write.isAttending]));
+      return { member, attendance };
     });
     for (const { member, attendance } of states) {
       const options = { id: clubId, query };
-      const { items } = await createDirectApi(member).get('/clubs/{id}/tournaments', options);
+      const { items } = await createMemberApi(member).get('/clubs/{id}/tournaments', options);
 
       for (const { id, isAttending, attendeeCount } of items) {
         assert.equal(isAttending, attendance.get(id) ?? false);
@@ -58,7 +60,7 @@ void test('writes through killed instances, MySQL and Redis, and dropped respons
   await t.test('the last acknowledged vote is stored', async () => {
     for (const { member, acknowledgedWrites } of clients) {
       const options = { id: clubId, query };
-      const { items } = await createDirectApi(member).get('/clubs/{id}/news', options);
+      const { items } = await createMemberApi(member).get('/clubs/{id}/news', options);
 
       const storedVotes = items.flatMap(({ poll }) =>
         poll && poll.myOptionIndex !== null ? [[poll.id, poll.myOptionIndex] as const] : [],

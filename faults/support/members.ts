@@ -3,7 +3,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { SignJWT } from 'jose';
 
-import { databaseName, mysql } from './cluster.ts';
+import { createApiClient } from '../../src/lib/api/client.ts';
+import { databaseName, firstInstance, mysql } from './cluster.ts';
 import { sessionSecret } from './instances.ts';
 
 export type Member = Awaited<ReturnType<typeof buildMember>>;
@@ -66,4 +67,15 @@ export async function createMember(clubId: string): Promise<Member> {
   const [member] = await createMembers(clubId, 1);
   if (!member) throw new Error('createMembers returned no member.');
   return member;
+}
+
+/** Returns the app's API client, connected straight to `instance`. */
+export function createMemberApi(member: Member, instance = firstInstance) {
+  return createApiClient({ apiUrl: instance.url, getToken: () => member.token });
+}
+
+/** The device token is the profile's ID. */
+export async function registerDevice(member: Member): Promise<void> {
+  const body = { token: member.profileId, platform: 'android', locale: 'nb' } as const;
+  await createMemberApi(member).post('/devices', { body });
 }

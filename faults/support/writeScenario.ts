@@ -5,10 +5,9 @@ import type { TestContext } from 'node:test';
 import pMap from 'p-map';
 import pRetry from 'p-retry';
 
-import { createApiClient } from '../../src/lib/api/client.ts';
 import { firstInstance, mysql, redis, relay, secondInstance, startCluster } from './cluster.ts';
 import { LoadBalancer } from './LoadBalancer.ts';
-import { createMembers, type Member } from './members.ts';
+import { createMembers, registerDevice, type Member } from './members.ts';
 import { createClub, type Platform } from './Platform.ts';
 import { listenOnLoopback } from './ports.ts';
 import type { Service } from './Service.ts';
@@ -23,11 +22,6 @@ import {
 } from './writePlan.ts';
 import { WritingClient } from './WritingClient.ts';
 
-/** Reads and writes through an instance, past the load balancer that drops responses. */
-export function createDirectApi(member: Member) {
-  return createApiClient({ apiUrl: secondInstance.url, getToken: () => member.token });
-}
-
 /** The platform repeats a write until it is acknowledged. */
 function retryWrite<Result>(write: () => Promise<Result>): Promise<Result> {
   return pRetry(write, { retries: 600, minTimeout: 200, factor: 1 });
@@ -39,12 +33,6 @@ async function createTarget(platform: Platform): Promise<Target> {
   const poll = { id: target.pollId, question: 'Hvilken dag?', options: POLL_OPTIONS };
   await platform.putNewsPost(randomUUID(), { poll });
   return target;
-}
-
-/** The device token is the profile's ID. */
-async function registerDevice(member: Member): Promise<void> {
-  const body = { token: member.profileId, platform: 'android', locale: 'nb' } as const;
-  await createDirectApi(member).post('/devices', { body });
 }
 
 async function startClients(t: TestContext, members: Member[]) {
