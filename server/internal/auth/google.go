@@ -1,9 +1,12 @@
 package auth
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"net/url"
 	"slices"
@@ -39,7 +42,7 @@ func NewGoogleVerifier(ctx context.Context, clientIDs []string, transport http.R
 	if len(clientIDs) == 0 || slices.Contains(clientIDs, "") {
 		return nil, errors.New("clientIDs must hold at least one Google client ID, and no empty one")
 	}
-	client := &http.Client{Transport: statusCheckingTransport{transport}, Timeout: keyDownloadTimeout}
+	client := &http.Client{Transport: responseCheckingTransport{transport}, Timeout: keyDownloadTimeout}
 	validator, err := idtoken.NewValidator(ctx, option.WithHTTPClient(client))
 	if err != nil {
 		return nil, fmt.Errorf("create ID token validator: %w", err)
@@ -66,15 +69,23 @@ func (v *GoogleVerifier) VerifyIDToken(ctx context.Context, idToken string) (str
 	return payload.Subject, nil
 }
 
-// statusCheckingTransport turns an error status into a *url.Error. idtoken reports it as an untyped
-// error, which would look like a rejected token.
-type statusCheckingTransport struct{ http.RoundTripper }
+// responseCheckingTransport turns an error status or a body that is not JSON into a *url.Error.
+// idtoken reports those as untyped errors, which would look like a rejected token.
+type responseCheckingTransport struct{ http.RoundTripper }
 
-func (t statusCheckingTransport) RoundTrip(request *http.Request) (*http.Response, error) {
+func (t responseCheckingTransport) RoundTrip(request *http.Request) (*http.Response, error) {
 	response, err := t.RoundTripper.RoundTrip(request)
-	if err != nil || response.StatusCode == http.StatusOK {
-		return response, err
+	if err != nil {
+		return nil, err
 	}
-	_ = response.Body.Close()
-	return nil, fmt.Errorf("unexpected status %d", response.StatusCode)
+	defer response.Body.Close()
+	if response.StatusCode != http.StatusOK {
+		return nil, fmt.Errorf("unexpected status %d", response.StatusCode)
+	}
+	var body json.RawMessage
+	if err := json.NewDecoder(response.Body).Decode(&body); err != nil {
+		return nil, fmt.Errorf("decode response: %w", err)
+	}
+	response.Body = io.NopCloser(bytes.NewReader(body))
+	return response, nil
 }

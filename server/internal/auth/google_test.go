@@ -103,8 +103,10 @@ func TestKeyDownloadFailureIsUnavailable(t *testing.T) {
 	idToken := signToken(t, jwt.SigningMethodRS256, generateKey(t), nil)
 
 	for name, transport := range map[string]transportFunc{
-		"no connection": func(*http.Request) (*http.Response, error) { return nil, errors.New("connection refused") },
-		"error status":  respondWith(http.StatusBadGateway, ""),
+		"no connection":  func(*http.Request) (*http.Response, error) { return nil, errors.New("connection refused") },
+		"error status":   respondWith(http.StatusBadGateway, ""),
+		"truncated body": respondWith(http.StatusOK, `{"keys": [`),
+		"HTML body":      respondWith(http.StatusOK, "<h1>Maintenance</h1>"),
 	} {
 		_, err := verifyToken(t, transport, idToken)
 
