@@ -50,6 +50,18 @@ func TestConcurrentRegistrationsLeaveOneRow(t *testing.T) {
 	assert.Equal(t, 1, server.CountRows("device_tokens"))
 }
 
+func TestConcurrentRegistrationsOfDifferentTokensAllSucceed(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	members, tokens := []*servertest.Member{server.SignUp(), server.SignUp()}, []string{"first", "second", "third"}
+
+	statusCounts := servertest.RunConcurrently(120, func(index int) *servertest.Response {
+		return members[index%len(members)].Post("/devices", object{"token": tokens[index%len(tokens)], "platform": "ios", "locale": "en"})
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 120}, statusCounts)
+}
+
 func TestNotificationPreferencesAreStored(t *testing.T) {
 	t.Parallel()
 	member := servertest.Start(t).SignUp()

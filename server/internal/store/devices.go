@@ -16,6 +16,10 @@ func (s *Store) PutDevice(ctx context.Context, sessionID scalar.ID, input member
 		memberapi.DeviceInput
 	}{sessionID, input}
 	return s.runTransaction(ctx, func(tx *sqlx.Tx) error {
+		// The lock keeps the session from getting another token between the two statements.
+		if _, err := getRow[scalar.ID](ctx, tx, `SELECT id FROM sessions WHERE id = ? FOR UPDATE`, sessionID); err != nil {
+			return err
+		}
 		if _, err := tx.NamedExecContext(ctx, `
 			DELETE FROM device_tokens WHERE session_id = :session_id AND token <> :token`, row); err != nil {
 			return err
