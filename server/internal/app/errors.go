@@ -117,6 +117,8 @@ func describeType(goType reflect.Type) string {
 		return "a timestamp such as 2027-01-15T19:00:00+01:00"
 	case goType == reflect.TypeFor[scalar.Date]():
 		return "a date such as 1990-05-17"
+	case goType == reflect.TypeFor[scalar.ID]():
+		return "a UUID"
 	case goType.Kind() == reflect.Int:
 		return "an integer"
 	case goType.Kind() == reflect.Float64:

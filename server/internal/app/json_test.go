@@ -116,6 +116,21 @@ func TestTimestampWithoutAZoneIsRefusedWithItsCause(t *testing.T) {
 	}
 }
 
+func TestRefusalOfAWrongFormatNamesTheExpectedOne(t *testing.T) {
+	t.Parallel()
+	request := newTournamentRequest(t)
+
+	for expected, change := range map[string][2]string{
+		"expected a UUID":      {"abcd", "club"},
+		"expected a timestamp": {`"2027-01-16T18:00:00.000Z"`, "1800122400"},
+		"expected an integer":  {"900", `"900"`},
+	} {
+		refusal := request.sendReplaced(t, change[0], change[1]).RequireProblem(http.StatusUnprocessableEntity, memberapi.ProblemCodeValidationFailed)
+
+		assert.Contains(t, refusal.Detail, expected)
+	}
+}
+
 func TestBodyThatIsNotOneUTF8JSONObjectIsMalformed(t *testing.T) {
 	t.Parallel()
 	request := newTournamentRequest(t)

@@ -36,8 +36,11 @@ func (t Time) MarshalJSON() ([]byte, error) {
 // UnmarshalJSON implements json.Unmarshaler.
 func (t *Time) UnmarshalJSON(data []byte) error {
 	var text *string
-	if err := json.Unmarshal(data, &text); err != nil || text == nil {
-		return err
+	if err := json.Unmarshal(data, &text); err != nil {
+		return newDecodeError[Time]("value that is not a string")
+	}
+	if text == nil {
+		return nil
 	}
 	normalized := strings.Replace(strings.ToUpper(*text), " ", "T", 1)
 	for _, localLayout := range localLayouts {
