@@ -45,9 +45,11 @@ type sample struct {
 // scenario is a club with one record of each kind, and a valid request for every operation.
 type scenario struct {
 	*servertest.Server
-	club    platformapi.Club
-	owner   *servertest.Member
-	samples map[string]sample
+	club         platformapi.Club
+	owner        *servertest.Member
+	tournamentID scalar.ID
+	pollID       scalar.ID
+	samples      map[string]sample
 }
 
 func newScenario(t *testing.T) scenario {
@@ -73,7 +75,7 @@ func newScenario(t *testing.T) scenario {
 	write := func(audience audience, body any, pathValues ...any) sample {
 		return sample{audience: audience, pathValues: pathValues, body: body}
 	}
-	return scenario{Server: server, club: club, owner: owner, samples: map[string]sample{
+	return scenario{Server: server, club: club, owner: owner, tournamentID: tournamentID, pollID: post.Poll.ID, samples: map[string]sample{
 		"POST /auth/google":                write(anyone, object{"idToken": servertest.IDTokenPrefix + "new", "birthDate": "1990-05-17"}),
 		"POST /auth/refresh":               write(anySession, nil),
 		"POST /auth/sign-out":              write(anySession, nil),
@@ -168,7 +170,9 @@ func runForOperations(t *testing.T, isIncluded func(servertest.Operation) bool, 
 	}
 }
 
-func includeAll(servertest.Operation) bool { return true }
+func isAnyOperation(servertest.Operation) bool { return true }
+
+func isMemberOperation(operation servertest.Operation) bool { return !operation.IsPlatform() }
 
 // send sends request with the credential that the operation accepts.
 func (c operationCase) send(request sample) *servertest.Response {
