@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"klover/server/api/memberapi"
+	"klover/server/internal/scalar"
 	"klover/server/internal/servertest"
 )
 
@@ -43,6 +44,30 @@ func TestTournamentsAreSplitIntoUpcomingAndPast(t *testing.T) {
 
 	assert.Equal(t, []string{"paused since last week", "running since yesterday", "started under 12 hours ago", "cancelled tomorrow", "next week"}, listTitles(member, "?limit=2"))
 	assert.Equal(t, []string{"finished early", "started 12 hours ago"}, listTitles(member, "?period=past&limit=1"))
+}
+
+func TestCashNightsAreSplitIntoUpcomingAndPast(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	club := server.CreateClub()
+	member := server.AddMember(club)
+	createCashNight := func(status string, startOffset time.Duration) scalar.ID {
+		return server.CreateCashNight(club.ID, object{"status": status, "startsAt": servertest.StartTime.Add(startOffset)}).ID
+	}
+	upcomingIDs := []scalar.ID{
+		createCashNight("ongoing", -24*time.Hour),
+		createCashNight("planned", -12*time.Hour+time.Millisecond),
+		createCashNight("cancelled", time.Hour),
+	}
+	pastIDs := []scalar.ID{createCashNight("ended", -time.Hour), createCashNight("planned", -12*time.Hour)}
+
+	for period, expectedIDs := range map[string][]scalar.ID{"upcoming": upcomingIDs, "past": pastIDs} {
+		var listedIDs []scalar.ID
+		for _, cashNight := range servertest.ListAll[memberapi.CashNight](member.Client, "/clubs/"+club.ID.String()+"/cash-nights?period="+period) {
+			listedIDs = append(listedIDs, cashNight.ID)
+		}
+		assert.Equal(t, expectedIDs, listedIDs, period)
+	}
 }
 
 func TestPagesOfTournamentsWithEqualStartsHaveNoGapOrRepeat(t *testing.T) {
