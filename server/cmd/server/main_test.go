@@ -1,13 +1,10 @@
 package main
 
 import (
-	"bufio"
 	"encoding/json"
 	"fmt"
 	"io"
-	"net"
 	"net/http"
-	"net/textproto"
 	"os/exec"
 	"strings"
 	"testing"
@@ -162,32 +159,14 @@ func testFinishesRequestInFlight(t *testing.T, d *deployment) {
 	server := d.startProcess(t).waitUntilReady(t)
 	body, err := json.Marshal(servertest.NewClubInput())
 	require.NoError(t, err)
-	connection, err := net.Dial("tcp", server.Address)
-	require.NoError(t, err)
-	defer connection.Close()
-	responses := textproto.NewReader(bufio.NewReader(connection))
-	_, err = fmt.Fprintf(connection, "PUT /platform/clubs/%s HTTP/1.1\r\nHost: klover\r\nAuthorization: Bearer %s\r\n"+
-		"Content-Length: %d\r\nExpect: 100-continue\r\n\r\n", scalar.NewID(), currentPlatformKey, len(body))
-	require.NoError(t, err)
-	require.Equal(t, "HTTP/1.1 100 Continue", readStatusLine(t, responses))
+	connection := server.DialConnection()
+	connection.WriteText(fmt.Sprintf("PUT /platform/clubs/%s HTTP/1.1\r\nHost: klover\r\nAuthorization: Bearer %s\r\n"+
+		"Content-Length: %d\r\nExpect: 100-continue\r\n\r\n", scalar.NewID(), currentPlatformKey, len(body)))
+	require.Equal(t, http.StatusContinue, connection.ReadStatus())
 
 	go func() { _ = server.stop() }()
-	servertest.WaitUntil(t, "the listener is closed", func() bool {
-		probe, err := net.Dial("tcp", server.Address)
-		return err != nil || probe.Close() != nil
-	})
-	_, err = connection.Write(body)
-	require.NoError(t, err)
+	server.WaitUntilListenerClosed()
+	connection.WriteText(string(body))
 
-	assert.Equal(t, "HTTP/1.1 200 OK", readStatusLine(t, responses))
-}
-
-// readStatusLine returns the status line of the next response, and skips its headers.
-func readStatusLine(t *testing.T, responses *textproto.Reader) string {
-	t.Helper()
-	statusLine, err := responses.ReadLine()
-	require.NoError(t, err)
-	_, err = responses.ReadMIMEHeader()
-	require.NoError(t, err)
-	return statusLine
+	assert.Equal(t, http.StatusOK, connection.ReadStatus())
 }
