@@ -50,7 +50,11 @@ func resetData(ctx context.Context, config settings) error {
 	if err := database.Drop(ctx, config.DatabaseURL); err != nil {
 		return err
 	}
-	if err := os.RemoveAll(filepath.Join(config.FilesDirectory, databaseConfig.DBName)); err != nil {
+	filesDirectory, err := config.getDatabaseFilesDirectory()
+	if err != nil {
+		return err
+	}
+	if err := os.RemoveAll(filesDirectory); err != nil {
 		return err
 	}
 	return deleteRedisKeys(ctx, config.RedisURL, databaseConfig.DBName)

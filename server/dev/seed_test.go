@@ -136,7 +136,7 @@ func TestSeedData(t *testing.T) {
 	})
 
 	t.Run("the platform API accepts every club as it is stored", func(t *testing.T) {
-		platform := connect(t, server).Platform
+		platform := connectSubtest(t, server).Platform
 
 		for _, club := range servertest.ListAll[platformapi.Club](platform, "/clubs") {
 			platform.Put("/clubs/"+club.ID.String(), club).RequireStatus(http.StatusOK)

@@ -52,15 +52,15 @@ func startDevServer(t *testing.T, config settings) *servertest.Server {
 	return server
 }
 
-// connect returns clients of server that report their failures to the subtest t.
-func connect(t *testing.T, server *servertest.Server) *servertest.Server {
+// connectSubtest returns clients of server that report their failures to the subtest t.
+func connectSubtest(t *testing.T, server *servertest.Server) *servertest.Server {
 	t.Helper()
 	return servertest.Connect(t, server.Address, platformAPIKey)
 }
 
 func signIn(t *testing.T, server *servertest.Server, idToken string) *servertest.Member {
 	t.Helper()
-	return connect(t, server).SignIn(idToken)
+	return connectSubtest(t, server).SignIn(idToken)
 }
 
 // sendRequest calls a route that the OpenAPI files do not describe.
@@ -89,7 +89,7 @@ func TestDevEntry(t *testing.T) {
 	})
 
 	t.Run("a new: token has no profile yet", func(t *testing.T) {
-		response := connect(t, server).NewClient("").Post("/auth/google", servertest.Object{"idToken": "new:ola"})
+		response := connectSubtest(t, server).NewClient("").Post("/auth/google", servertest.Object{"idToken": "new:ola"})
 
 		response.RequireProblem(http.StatusUnprocessableEntity, memberapi.ProblemCodeBirthDateRequired)
 	})

@@ -57,12 +57,12 @@ type settings struct {
 // each missing or invalid variable, and never includes a secret.
 func loadSettings(environment map[string]string) (settings, error) {
 	var loaded settings
-	var problems []error
+	var settingErrors []error
 	if parseErrors, failed := errors.AsType[env.AggregateError](
 		env.ParseWithOptions(&loaded, env.Options{Environment: environment}),
 	); failed {
 		for _, err := range parseErrors.Errors {
-			problems = append(problems, describeParseError(err))
+			settingErrors = append(settingErrors, describeParseError(err))
 		}
 	}
 	trimItems(loaded.PlatformAPIKeys)
@@ -70,9 +70,9 @@ func loadSettings(environment map[string]string) (settings, error) {
 
 	fieldErrors, _ := errors.AsType[validator.ValidationErrors](newSettingsValidator().Struct(loaded))
 	for _, fieldError := range fieldErrors {
-		problems = append(problems, fmt.Errorf("%s %s", fieldError.Field(), describeRule(fieldError)))
+		settingErrors = append(settingErrors, fmt.Errorf("%s %s", fieldError.Field(), describeRule(fieldError)))
 	}
-	return loaded, errors.Join(problems...)
+	return loaded, errors.Join(settingErrors...)
 }
 
 func trimItems(items []string) {

@@ -45,7 +45,7 @@ func (a *App) readJSONBody(next http.Handler) http.Handler {
 				return problem.ErrMalformedRequest.WithDetail("the body is not valid JSON: %v", err)
 			}
 		}
-		// The app never writes such numbers, and sign-in must stay cheap because it is public.
+		// The app never writes such numbers, and sign-in, which is public, must use little CPU.
 		if strings.HasPrefix(r.URL.Path, platformPathPrefix) {
 			body = zeroFraction.ReplaceAll(body, []byte("$1$2"))
 		}

@@ -55,7 +55,7 @@ func (a *App) recoverPanics(next http.Handler) http.Handler {
 	})
 }
 
-// limitDuration keeps requests from piling up behind a database that does not answer.
+// limitDuration cancels a request after requestTimeout, so an unresponsive database cannot block it.
 func limitDuration(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)

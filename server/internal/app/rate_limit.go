@@ -17,7 +17,7 @@ const (
 	evictionInterval    = time.Minute
 )
 
-// rateLimiter keeps a token bucket for each profile. The client's address plays no part, because a
+// rateLimiter keeps a token bucket for each profile. It ignores the client's address, because a
 // whole venue shares one.
 type rateLimiter struct {
 	burst int

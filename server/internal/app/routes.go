@@ -36,7 +36,7 @@ func (a *App) Handler() http.Handler {
 		memberapi.NewStrictHandlerWithOptions(a.member, []memberapi.StrictMiddlewareFunc{validateRequest},
 			memberapi.StrictHTTPServerOptions{RequestErrorHandlerFunc: a.writeRequestError, ResponseErrorHandlerFunc: a.writeError}),
 		memberapi.StdHTTPServerOptions{
-			BaseRouter:       guardedRouter{mux, a, a.requireSession},
+			BaseRouter:       authenticatingRouter{mux, a, a.requireSession},
 			ErrorHandlerFunc: a.writeRequestError,
 		})
 	platformapi.HandlerWithOptions(
@@ -44,21 +44,21 @@ func (a *App) Handler() http.Handler {
 			platformapi.StrictHTTPServerOptions{RequestErrorHandlerFunc: a.writeRequestError, ResponseErrorHandlerFunc: a.writeError}),
 		platformapi.StdHTTPServerOptions{
 			BaseURL:          platformPathPrefix,
-			BaseRouter:       guardedRouter{mux, a, a.requireAPIKey},
+			BaseRouter:       authenticatingRouter{mux, a, a.requireAPIKey},
 			ErrorHandlerFunc: a.writeRequestError,
 		})
 	return a.logRequests(a.recoverPanics(mux))
 }
 
-// guardedRouter receives the generated routes. It puts authentication in front of each, so a new
-// operation is denied by default, and nothing of an unauthenticated request is parsed.
-type guardedRouter struct {
+// authenticatingRouter receives the generated routes. It puts authentication in front of each, so a
+// new operation is denied by default, and nothing of an unauthenticated request is parsed.
+type authenticatingRouter struct {
 	*http.ServeMux
 	app          *App
 	authenticate func(http.Handler) http.Handler
 }
 
-func (r guardedRouter) HandleFunc(pattern string, operation func(http.ResponseWriter, *http.Request)) {
+func (r authenticatingRouter) HandleFunc(pattern string, operation func(http.ResponseWriter, *http.Request)) {
 	var handler http.Handler = http.HandlerFunc(operation)
 	if pattern == uploadRoute {
 		handler = http.MaxBytesHandler(handler, maxUploadBodyBytes)

@@ -25,7 +25,7 @@ const personalMarker = "Personlig"
 func addFullAccount(server *servertest.Server, club platformapi.Club) *servertest.Member {
 	member := server.SignIn(servertest.IDTokenPrefix + personalMarker + "-subject")
 	member.UpdateProfile(object{"displayName": personalMarker + " navn", "nickname": personalMarker + " kallenavn"})
-	member.Post("/devices", object{"token": personalMarker + "-token", "platform": "ios", "locale": "nb"}).RequireStatus(http.StatusNoContent)
+	member.RegisterDevice(personalMarker + "-token")
 	member.Post("/applications", object{"clubId": club.ID, "note": personalMarker + " søknad"}).RequireStatus(http.StatusOK)
 	failJoinAttempts(member, 1)
 	threadID := member.Join(club).ThreadID
@@ -190,7 +190,7 @@ func TestWritesDuringDeletionLeaveNoTrace(t *testing.T) {
 	member := server.AddMember(club)
 	otherClub, threadID := server.CreateClub(), member.Membership.ThreadID
 	requests := []func() *servertest.Response{
-		func() *servertest.Response { return join(member, otherClub.InviteCode) },
+		func() *servertest.Response { return postInviteCode(member, otherClub.InviteCode) },
 		func() *servertest.Response { return member.Patch("/me", object{"displayName": personalMarker}) },
 		func() *servertest.Response { return member.Delete("/me") },
 		func() *servertest.Response { return member.PostMessage(threadID, scalar.NewID(), personalMarker) },

@@ -11,7 +11,7 @@ import (
 	"klover/server/internal/servertest"
 )
 
-func apply(member *servertest.Member, clubID scalar.ID) *servertest.Response {
+func postApplication(member *servertest.Member, clubID scalar.ID) *servertest.Response {
 	return member.Post("/applications", object{"clubId": clubID})
 }
 
@@ -35,7 +35,7 @@ func TestSecondPendingApplicationIsRefused(t *testing.T) {
 	applicant := server.SignUp()
 	applicant.Apply(club.ID)
 
-	apply(applicant, club.ID).RequireProblem(http.StatusConflict, memberapi.ProblemCodeDuplicateApplication)
+	postApplication(applicant, club.ID).RequireProblem(http.StatusConflict, memberapi.ProblemCodeDuplicateApplication)
 }
 
 func TestTwentyConcurrentApplicationsLeaveOnePending(t *testing.T) {
@@ -44,7 +44,7 @@ func TestTwentyConcurrentApplicationsLeaveOnePending(t *testing.T) {
 	club := server.CreateClub()
 	applicant := server.SignUp()
 
-	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return apply(applicant, club.ID) })
+	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return postApplication(applicant, club.ID) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 19}, statusCounts)
 	assert.Equal(t, 1, server.CountRows("applications"))
@@ -56,7 +56,7 @@ func TestActiveMemberCannotApply(t *testing.T) {
 	club := server.CreateClub()
 	member := server.AddMember(club)
 
-	apply(member, club.ID).RequireProblem(http.StatusConflict, memberapi.ProblemCodeAlreadyMember)
+	postApplication(member, club.ID).RequireProblem(http.StatusConflict, memberapi.ProblemCodeAlreadyMember)
 }
 
 func TestUnlistedClubAcceptsNoApplication(t *testing.T) {
@@ -64,7 +64,7 @@ func TestUnlistedClubAcceptsNoApplication(t *testing.T) {
 	server := servertest.Start(t)
 	club := server.CreateClub(object{"listedOnMap": false})
 
-	apply(server.SignUp(), club.ID).RequireProblem(http.StatusNotFound, memberapi.ProblemCodeNotFound)
+	postApplication(server.SignUp(), club.ID).RequireProblem(http.StatusNotFound, memberapi.ProblemCodeNotFound)
 }
 
 func TestMeShowsOnlyTheLatestApplicationToAClub(t *testing.T) {
@@ -123,9 +123,9 @@ func TestApplyingWhileJoiningLeavesNoPendingApplication(t *testing.T) {
 
 	servertest.RunConcurrently(10, func(index int) *servertest.Response {
 		if index == 5 {
-			return join(applicant, club.InviteCode)
+			return postInviteCode(applicant, club.InviteCode)
 		}
-		return apply(applicant, club.ID)
+		return postApplication(applicant, club.ID)
 	})
 
 	assert.Len(t, applicant.GetMe().Memberships, 1)

@@ -12,13 +12,13 @@ import (
 	"klover/server/internal/servertest"
 )
 
-func join(member *servertest.Member, code string) *servertest.Response {
+func postInviteCode(member *servertest.Member, code string) *servertest.Response {
 	return member.Post("/memberships/join", object{"code": code})
 }
 
 func failJoinAttempts(member *servertest.Member, count int) {
 	for range count {
-		join(member, "WRONG000").RequireProblem(http.StatusNotFound, memberapi.ProblemCodeInvalidInviteCode)
+		postInviteCode(member, "WRONG000").RequireProblem(http.StatusNotFound, memberapi.ProblemCodeInvalidInviteCode)
 	}
 }
 
@@ -28,7 +28,7 @@ func TestJoinIgnoresCaseSpacesAndHyphens(t *testing.T) {
 	club := server.CreateClub(object{"inviteCode": "AB12CD34"})
 
 	for _, code := range []string{"ab12cd34", " AB12 CD34\n", "ab12-cd34", "AB12\u00a0–\u00a0CD34"} {
-		membership := servertest.Decode[memberapi.Membership](join(server.SignUp(), code))
+		membership := servertest.Decode[memberapi.Membership](postInviteCode(server.SignUp(), code))
 
 		assert.Equal(t, club.ID, membership.Club.ID)
 		assert.Equal(t, memberapi.MembershipStatusActive, membership.Status)
@@ -52,7 +52,7 @@ func TestConcurrentJoinsCreateOneMembership(t *testing.T) {
 	club := server.CreateClub()
 	member := server.SignUp()
 
-	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return join(member, club.InviteCode) })
+	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return postInviteCode(member, club.InviteCode) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 20}, statusCounts)
 	assert.Equal(t, 1, server.CountRows("memberships"))
@@ -64,7 +64,7 @@ func TestMalformedCodeIsNotCountedAsAnAttempt(t *testing.T) {
 	member := server.SignUp()
 
 	for _, code := range []string{"AB12", "AB12CD345", "ÅB12CD34", "AB12CD3'"} {
-		join(member, code).RequireFieldError("code", memberapi.FieldErrorCodeInvalid)
+		postInviteCode(member, code).RequireFieldError("code", memberapi.FieldErrorCodeInvalid)
 	}
 
 	assert.Zero(t, server.CountRows("failed_join_attempts"))
@@ -78,7 +78,7 @@ func TestFiveWrongCodesBlockTheRightCode(t *testing.T) {
 	failJoinAttempts(member, 5)
 	server.Clock.Advance(5 * time.Minute)
 
-	response := join(member, club.InviteCode)
+	response := postInviteCode(member, club.InviteCode)
 
 	response.RequireProblem(http.StatusTooManyRequests, memberapi.ProblemCodeTooManyAttempts)
 	assert.Equal(t, "600", response.Header.Get("Retry-After"))
@@ -92,7 +92,7 @@ func TestAttemptLimitEndsAfterFifteenMinutes(t *testing.T) {
 	failJoinAttempts(member, 5)
 	server.Clock.Advance(15 * time.Minute)
 
-	join(member, club.InviteCode).RequireStatus(http.StatusOK)
+	postInviteCode(member, club.InviteCode).RequireStatus(http.StatusOK)
 }
 
 func TestAttemptLimitIsPerProfile(t *testing.T) {
@@ -101,7 +101,7 @@ func TestAttemptLimitIsPerProfile(t *testing.T) {
 	club := server.CreateClub()
 	failJoinAttempts(server.SignUp(), 5)
 
-	join(server.SignUp(), club.InviteCode).RequireStatus(http.StatusOK)
+	postInviteCode(server.SignUp(), club.InviteCode).RequireStatus(http.StatusOK)
 }
 
 func TestSuccessfulJoinDoesNotResetTheAttemptCount(t *testing.T) {
@@ -113,7 +113,7 @@ func TestSuccessfulJoinDoesNotResetTheAttemptCount(t *testing.T) {
 	member.Join(club)
 	failJoinAttempts(member, 1)
 
-	join(member, club.InviteCode).RequireProblem(http.StatusTooManyRequests, memberapi.ProblemCodeTooManyAttempts)
+	postInviteCode(member, club.InviteCode).RequireProblem(http.StatusTooManyRequests, memberapi.ProblemCodeTooManyAttempts)
 }
 
 func TestTwentyConcurrentWrongCodesCountAsFiveAttempts(t *testing.T) {
@@ -121,7 +121,7 @@ func TestTwentyConcurrentWrongCodesCountAsFiveAttempts(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignUp()
 
-	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return join(member, "WRONG000") })
+	statusCounts := servertest.RunConcurrently(20, func(int) *servertest.Response { return postInviteCode(member, "WRONG000") })
 
 	assert.Equal(t, map[int]int{http.StatusNotFound: 5, http.StatusTooManyRequests: 15}, statusCounts)
 	assert.Equal(t, 5, server.CountRows("failed_join_attempts"))
@@ -149,7 +149,7 @@ func TestSuspendedMemberCannotJoin(t *testing.T) {
 	member := server.AddMember(club)
 	server.SetMembershipStatus(member.Membership.ID, memberapi.MembershipStatusSuspended)
 
-	join(member, club.InviteCode).RequireProblem(http.StatusForbidden, memberapi.ProblemCodeMembershipPaused)
+	postInviteCode(member, club.InviteCode).RequireProblem(http.StatusForbidden, memberapi.ProblemCodeMembershipPaused)
 }
 
 func TestSuspensionOutlastsLeaving(t *testing.T) {
@@ -160,7 +160,7 @@ func TestSuspensionOutlastsLeaving(t *testing.T) {
 	server.SetMembershipStatus(member.Membership.ID, memberapi.MembershipStatusSuspended)
 	member.Leave()
 
-	join(member, club.InviteCode).RequireProblem(http.StatusForbidden, memberapi.ProblemCodeMembershipPaused)
+	postInviteCode(member, club.InviteCode).RequireProblem(http.StatusForbidden, memberapi.ProblemCodeMembershipPaused)
 	member.Post("/applications", object{"clubId": club.ID}).RequireProblem(http.StatusForbidden, memberapi.ProblemCodeMembershipPaused)
 }
 
@@ -170,7 +170,7 @@ func TestMutingIsStored(t *testing.T) {
 	club := server.CreateClub()
 	member := server.AddMember(club)
 
-	member.Patch("/memberships/"+member.Membership.ID.String(), object{"messagesMuted": true}).RequireStatus(http.StatusOK)
+	member.SetMessagesMuted(true)
 
 	assert.True(t, member.GetMe().Memberships[0].MessagesMuted)
 }

@@ -19,6 +19,12 @@ func TestNamesAreTrimmedAndCountedInCodePoints(t *testing.T) {
 
 	assert.Equal(t, &name, member.UpdateProfile(object{"displayName": "\u00a0 " + name + "\n"}).DisplayName)
 	member.Patch("/me", object{"displayName": name + "a"}).RequireFieldError("displayName", memberapi.FieldErrorCodeTooLong)
+}
+
+func TestNameOfOneCharacterAfterTrimmingIsRefused(t *testing.T) {
+	t.Parallel()
+	member := servertest.Start(t).SignUp()
+
 	member.Patch("/me", object{"displayName": " a "}).RequireFieldError("displayName", memberapi.FieldErrorCodeTooShort)
 	member.Patch("/me", object{"nickname": " a "}).RequireFieldError("nickname", memberapi.FieldErrorCodeTooShort)
 }

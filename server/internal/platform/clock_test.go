@@ -33,7 +33,7 @@ func TestClockSwitchesALiveTournamentBetweenRunningAndPaused(t *testing.T) {
 	assert.Equal(t, memberapi.TournamentStatusRunning, getTournament(member, id).Status)
 }
 
-func TestClockLeavesOtherStatusesAlone(t *testing.T) {
+func TestClockChangesNoOtherStatus(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	club := server.CreateClub()

@@ -127,8 +127,8 @@ func TestRepeatedDecisionAddsOneJob(t *testing.T) {
 	club := server.CreateClub()
 	id := server.SignUp().Apply(club.ID).ID
 
-	decide(server, id, "rejected").RequireStatus(http.StatusOK)
-	decide(server, id, "rejected").RequireStatus(http.StatusOK)
+	decideApplication(server, id, "rejected").RequireStatus(http.StatusOK)
+	decideApplication(server, id, "rejected").RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []store.JobKind{store.JobApplicationDecided}, server.ListJobKinds())
 }

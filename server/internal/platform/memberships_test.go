@@ -16,7 +16,7 @@ import (
 	"klover/server/internal/servertest"
 )
 
-func decide(server *servertest.Server, applicationID scalar.ID, status string) *servertest.Response {
+func decideApplication(server *servertest.Server, applicationID scalar.ID, status string) *servertest.Response {
 	return server.Platform.Patch("/applications/"+applicationID.String(), object{"status": status})
 }
 
@@ -26,7 +26,7 @@ func TestApprovalCreatesAnActiveMembership(t *testing.T) {
 	club := server.CreateClub()
 	applicant := server.SignUp()
 
-	application := servertest.Decode[platformapi.Application](decide(server, applicant.Apply(club.ID).ID, "approved"))
+	application := servertest.Decode[platformapi.Application](decideApplication(server, applicant.Apply(club.ID).ID, "approved"))
 
 	assert.Equal(t, new(scalar.NewTime(servertest.StartTime)), application.DecidedAt)
 	assert.Equal(t, memberapi.MembershipStatusActive, applicant.GetMe().Memberships[0].Status)
@@ -38,7 +38,7 @@ func TestRejectionCreatesNoMembership(t *testing.T) {
 	club := server.CreateClub()
 	applicant := server.SignUp()
 
-	decide(server, applicant.Apply(club.ID).ID, "rejected").RequireStatus(http.StatusOK)
+	decideApplication(server, applicant.Apply(club.ID).ID, "rejected").RequireStatus(http.StatusOK)
 
 	me := applicant.GetMe()
 	assert.Empty(t, me.Memberships)
@@ -50,9 +50,9 @@ func TestDecisionCannotBeReversed(t *testing.T) {
 	server := servertest.Start(t)
 	club := server.CreateClub()
 	id := server.SignUp().Apply(club.ID).ID
-	decide(server, id, "rejected").RequireStatus(http.StatusOK)
+	decideApplication(server, id, "rejected").RequireStatus(http.StatusOK)
 
-	decide(server, id, "approved").RequireProblem(http.StatusConflict, memberapi.ProblemCodeApplicationDecided)
+	decideApplication(server, id, "approved").RequireProblem(http.StatusConflict, memberapi.ProblemCodeApplicationDecided)
 }
 
 func TestRepeatedApprovalDoesNotReadmitAMemberWhoLeft(t *testing.T) {
@@ -61,11 +61,11 @@ func TestRepeatedApprovalDoesNotReadmitAMemberWhoLeft(t *testing.T) {
 	club := server.CreateClub()
 	applicant := server.SignUp()
 	id := applicant.Apply(club.ID).ID
-	decide(server, id, "approved").RequireStatus(http.StatusOK)
+	decideApplication(server, id, "approved").RequireStatus(http.StatusOK)
 	applicant.Membership = applicant.GetMe().Memberships[0]
 	applicant.Leave()
 
-	decide(server, id, "approved").RequireStatus(http.StatusOK)
+	decideApplication(server, id, "approved").RequireStatus(http.StatusOK)
 
 	assert.Empty(t, applicant.GetMe().Memberships)
 }
@@ -80,7 +80,7 @@ func TestDecisionReachesTheApplicantLive(t *testing.T) {
 		id := applicant.Apply(club.ID).ID
 		socket := applicant.OpenSocket()
 
-		decide(server, id, status).RequireStatus(http.StatusOK)
+		decideApplication(server, id, status).RequireStatus(http.StatusOK)
 
 		socket.RequireInvalidation(club.ID, memberapi.ResourceMembership)
 	}
@@ -95,7 +95,7 @@ func TestListApplicationsFiltersByStatusNewestFirst(t *testing.T) {
 		ids = append(ids, server.SignUp().Apply(club.ID).ID)
 		server.Clock.Advance(time.Minute)
 	}
-	decide(server, ids[1], "rejected").RequireStatus(http.StatusOK)
+	decideApplication(server, ids[1], "rejected").RequireStatus(http.StatusOK)
 	server.SignUp().Apply(server.CreateClub().ID)
 
 	pending := servertest.ListAll[platformapi.Application](server.Platform, "/clubs/"+club.ID.String()+"/applications?status=pending&limit=1")

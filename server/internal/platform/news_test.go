@@ -56,7 +56,7 @@ func TestPostCannotUseAnotherClubsImage(t *testing.T) {
 	response.RequireFieldError("imageFileId", memberapi.FieldErrorCodeUnknownReference)
 }
 
-func TestOmittedPollStays(t *testing.T) {
+func TestOmittedPollKeepsTheStoredOne(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	club := server.CreateClub()

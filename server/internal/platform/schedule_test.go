@@ -13,7 +13,7 @@ import (
 	"klover/server/internal/servertest"
 )
 
-func TestOmittedLevelsStayAsTheyAre(t *testing.T) {
+func TestOmittedLevelsKeepTheStoredOnes(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	club := server.CreateClub()

@@ -27,7 +27,7 @@ const (
 	maxConnectionsPerServer = 5
 )
 
-// databasePool lends each test an empty database. Reuse avoids running the migrations per test.
+// databasePool provides each test with an empty database. Reuse avoids running the migrations per test.
 var databasePool struct {
 	sync.Mutex
 	allURLs  []string
@@ -70,8 +70,8 @@ func CreateDatabase(t testing.TB) string {
 	return parsed.String()
 }
 
-// borrowDatabase returns a database that no other test uses until t ends.
-func borrowDatabase(t testing.TB) (string, *sqlx.DB) {
+// acquireDatabase returns a database that no other test uses until t ends.
+func acquireDatabase(t testing.TB) (string, *sqlx.DB) {
 	t.Helper()
 	databaseURL := takeFreeDatabase()
 	if databaseURL == "" {

@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// Proxy forwards TCP connections to MySQL or Redis, so a test can cut one server off from it.
+// Proxy forwards TCP connections to MySQL or Redis, so a test can disconnect one server from it.
 type Proxy struct {
 	mutex          sync.Mutex
 	isDisconnected bool
@@ -34,7 +34,7 @@ func (p *Proxy) Route(t testing.TB, targetURL string) string {
 			if err != nil {
 				return
 			}
-			p.forward(client, targetAddress)
+			p.forwardConnection(client, targetAddress)
 		}
 	}(parsed.Host)
 	parsed.Host = listener.Addr().String()
@@ -59,7 +59,7 @@ func (p *Proxy) Reconnect() {
 	p.isDisconnected = false
 }
 
-func (p *Proxy) forward(client net.Conn, targetAddress string) {
+func (p *Proxy) forwardConnection(client net.Conn, targetAddress string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if p.isDisconnected {

@@ -76,7 +76,7 @@ type Server struct {
 // Start starts a server on an empty database of its own.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	databaseURL, db := borrowDatabase(t)
+	databaseURL, db := acquireDatabase(t)
 	clock := &Clock{}
 	clock.Set(StartTime)
 	fileStore, err := files.NewDiskStore(t.TempDir())
@@ -101,7 +101,7 @@ func (s *Server) StartPeer(options ...Option) *Server {
 		HeartbeatInterval: time.Hour,
 		// WithJobs shortens this.
 		JobSweepInterval: math.MaxInt64,
-		// The rate limit refills by Clock, which stands still.
+		// The rate limit refills by Clock, which does not advance by itself.
 		RequestBurst: math.MaxInt32,
 	}
 	adapters := app.Adapters{

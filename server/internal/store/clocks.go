@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// maxClockSkew bounds updatedAt, because a state from the future would outrank every later one.
+	// maxClockSkew bounds updatedAt, because a state from the future would make the server ignore every later one.
 	maxClockSkew = time.Minute
 
 	clockColumns = `

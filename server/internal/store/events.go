@@ -10,7 +10,7 @@ import (
 	"klover/server/internal/scalar"
 )
 
-// recentEventWindow is how long after its start an event is still news. It matches past_at.
+// recentEventWindow is how long after its start a change to an event is announced. It matches past_at.
 const recentEventWindow = 12 * time.Hour
 
 // eventTable describes what differs between tournaments and cash nights in the SQL that they share.
@@ -80,12 +80,12 @@ type eventState struct {
 // recordEventChange refuses a change of club, counts a new event, and adds the job that announces the
 // change. previous is nil for a new event. tx must hold the club's lock.
 func (s *Store) recordEventChange(ctx context.Context, tx *sqlx.Tx, table eventTable, id scalar.ID, previous *eventState, current eventState) error {
-	isAhead := current.IsPlanned && current.StartsAt.After(s.now().Time)
+	isUpcoming := current.IsPlanned && current.StartsAt.After(s.now().Time)
 	switch {
 	case previous == nil:
 		_, err := tx.ExecContext(ctx, `
 			UPDATE clubs SET `+table.clubCountColumn+` = `+table.clubCountColumn+` + 1 WHERE id = ?`, current.ClubID)
-		if err != nil || !isAhead {
+		if err != nil || !isUpcoming {
 			return err
 		}
 		return s.insertEventAddedJob(ctx, tx, table.addedJob, current.ClubID, id)
@@ -93,7 +93,7 @@ func (s *Store) recordEventChange(ctx context.Context, tx *sqlx.Tx, table eventT
 		return errClubImmutable
 	case current.IsCancelled && !previous.IsCancelled && s.isRecent(current.StartsAt):
 		return s.insertJob(ctx, tx, table.cancelledJob, current.ClubID, id)
-	case isAhead && !current.StartsAt.Equal(previous.StartsAt.Time):
+	case isUpcoming && !current.StartsAt.Equal(previous.StartsAt.Time):
 		return s.insertJob(ctx, tx, table.movedJob, current.ClubID, id)
 	}
 	return nil

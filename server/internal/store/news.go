@@ -105,7 +105,7 @@ func (s *Store) DeleteNewsPost(ctx context.Context, id scalar.ID) (*scalar.ID, e
 	return clubID, err
 }
 
-// AnnounceDuePosts adds the job for each scheduled post whose time has come, once across all
+// AnnounceDuePosts adds the job for each scheduled post that is due, once across all
 // instances. It returns the clubs of those posts, also together with an error.
 func (s *Store) AnnounceDuePosts(ctx context.Context) (clubIDs []scalar.ID, err error) {
 	posts, err := selectRows[struct{ ID, ClubID scalar.ID }](ctx, s.db, `

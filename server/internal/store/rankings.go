@@ -112,7 +112,7 @@ func (s *Store) PutRankings(ctx context.Context, clubID scalar.ID, input platfor
 	return rankings, err
 }
 
-// replaceSeason leaves an unchanged season alone, so republishing it does not make it the default.
+// replaceSeason skips an unchanged season, so republishing it does not make it the default.
 func (s *Store) replaceSeason(ctx context.Context, tx *sqlx.Tx, clubID scalar.ID, season scalar.Text, rows []rankingRow) error {
 	storedRows, err := selectRows[rankingRow](ctx, tx, `
 		SELECT r.membership_id, r.player_rank, r.points FROM ranking_seasons s JOIN ranking_rows r ON r.season_id = s.id
