@@ -509,10 +509,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Club' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
     FileInput:
       type: object
       required: [file]
@@ -548,10 +545,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Application' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
     ApplicationDecision:
       type: object
       required: [status]
@@ -579,10 +573,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Membership' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
     MembershipUpdate:
       type: object
       required: [status]
@@ -714,10 +705,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Tournament' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
     ClockInput:
       type: object
       required: [currentLevelIndex, levelStartedAt, updatedAt]
@@ -784,11 +772,10 @@ components:
           description: Not before `startsAt`.
         games:
           type: array
-          minItems: 0
           maxItems: 30
           items: { type: string, format: trimmed, minLength: 1, maxLength: 120 }
           x-go-type: scalar.TextList
-          x-oapi-codegen-extra-tags: { validate: 'required,min=0,max=30,dive,required,max=120' }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=30,dive,required,max=120' }
         status:
           allOf: [{ $ref: './member.yaml#/components/schemas/CashNightStatus' }]
           x-oapi-codegen-extra-tags: { validate: 'required,enum' }
@@ -827,10 +814,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Attendance' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
 
     ResultsInput:
       type: object
@@ -1027,10 +1011,7 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Thread' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
     Report:
       type: object
       description: After account deletion, `threadId`, `profileId` and `text` are null.
@@ -1048,7 +1029,4 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/Report' } }
-        nextCursor:
-          type: string
-          nullable: true
-          maxLength: 2000
+        nextCursor: { $ref: './member.yaml#/components/schemas/NextCursor' }
