@@ -174,3 +174,16 @@ func TestMutingIsStored(t *testing.T) {
 
 	assert.True(t, member.GetMe().Memberships[0].MessagesMuted)
 }
+
+func TestSuspendedMembersMuteReachesTheirOtherDevices(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	club := server.CreateClub()
+	member := server.AddMember(club)
+	server.SetMembershipStatus(member.Membership.ID, memberapi.MembershipStatusSuspended)
+	socket := server.SignIn(member.IDToken).OpenSocket()
+
+	member.SetMessagesMuted(true)
+
+	socket.RequireInvalidation(club.ID, memberapi.ResourceMembership)
+}
