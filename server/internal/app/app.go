@@ -47,7 +47,7 @@ type Config struct {
 	PlatformAPIKeys []string
 
 	MaxDatabaseConnections int
-	// RequestBurst is how many requests one profile may send at once.
+	// RequestBurst is how many requests one profile, or socket handshakes one session, may send at once.
 	RequestBurst      int
 	HeartbeatInterval time.Duration
 	JobSweepInterval  time.Duration

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net/http"
 	"runtime/debug"
-	"strings"
 	"time"
 
 	"github.com/felixge/httpsnoop"
@@ -66,7 +65,7 @@ func limitDuration(next http.Handler) http.Handler {
 
 func (a *App) requireSession(next http.Handler) http.Handler {
 	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
-		session, err := a.sessions.ParseToken(getBearerToken(r))
+		session, err := a.sessions.ParseToken(auth.GetBearerToken(r))
 		if err != nil {
 			return err
 		}
@@ -83,7 +82,7 @@ func (a *App) requireSession(next http.Handler) http.Handler {
 
 func (a *App) requireAPIKey(next http.Handler) http.Handler {
 	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
-		if !auth.APIKeys(a.config.PlatformAPIKeys).Contains(getBearerToken(r)) {
+		if !auth.APIKeys(a.config.PlatformAPIKeys).Contains(auth.GetBearerToken(r)) {
 			return problem.ErrUnauthorized
 		}
 		next.ServeHTTP(w, r)
@@ -91,10 +90,16 @@ func (a *App) requireAPIKey(next http.Handler) http.Handler {
 	})
 }
 
-func getBearerToken(r *http.Request) string {
-	scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " ")
-	if !strings.EqualFold(scheme, "Bearer") {
-		return ""
-	}
-	return strings.TrimSpace(token)
+// limitHandshakes leaves an invalid token to the hub, which refuses it with a close code. It counts by
+// session, because the token may be revoked, and must then not limit the profile's other sessions.
+func (a *App) limitHandshakes(next http.Handler) http.Handler {
+	return a.handleErrors(func(w http.ResponseWriter, r *http.Request) error {
+		if session, err := a.sessions.ParseToken(auth.GetSocketToken(r)); err == nil {
+			if err := a.rateLimiter.admitRequest(session.ID); err != nil {
+				return err
+			}
+		}
+		next.ServeHTTP(w, r)
+		return nil
+	})
 }

@@ -17,8 +17,8 @@ const (
 	evictionInterval    = time.Minute
 )
 
-// rateLimiter keeps a token bucket for each profile. It ignores the client's address, because a
-// whole venue shares one.
+// rateLimiter keeps a token bucket for each profile or session ID. It ignores the client's address,
+// because a whole venue shares one.
 type rateLimiter struct {
 	burst int
 	now   func() time.Time
@@ -33,7 +33,7 @@ func newRateLimiter(burst int, now func() time.Time) *rateLimiter {
 }
 
 // admitRequest counts one request, or returns problem.ErrRateLimited.
-func (l *rateLimiter) admitRequest(profileID scalar.ID) error {
+func (l *rateLimiter) admitRequest(id scalar.ID) error {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	now := l.now()
@@ -42,10 +42,10 @@ func (l *rateLimiter) admitRequest(profileID scalar.ID) error {
 		maps.DeleteFunc(l.buckets, func(_ scalar.ID, bucket *rate.Limiter) bool { return bucket.TokensAt(now) >= float64(l.burst) })
 		l.nextEviction = now.Add(evictionInterval)
 	}
-	if l.buckets[profileID] == nil {
-		l.buckets[profileID] = rate.NewLimiter(requestsPerSecond, l.burst)
+	if l.buckets[id] == nil {
+		l.buckets[id] = rate.NewLimiter(requestsPerSecond, l.burst)
 	}
-	if !l.buckets[profileID].AllowN(now, 1) {
+	if !l.buckets[id].AllowN(now, 1) {
 		return problem.ErrRateLimited.WithRetryAfter(time.Second)
 	}
 	return nil

@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -53,4 +54,31 @@ func TestRateLimitIsPerProfileAndNotPerAddress(t *testing.T) {
 
 	server.SignUp().Get("/clubs").RequireStatus(http.StatusOK)
 	server.SignIn(limited.IDToken).Get("/clubs").RequireStatus(http.StatusTooManyRequests)
+}
+
+func withBurstOfOne(config *app.Config, _ *app.Adapters) { config.RequestBurst = 1 }
+
+func TestSocketHandshakeAfterTheBurstIsRateLimited(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, withBurstOfOne)
+	member := server.SignUp()
+	member.DialSocket("")
+	dialer := websocket.Dialer{Subprotocols: []string{"klover.v1", "bearer." + member.Token}}
+
+	_, response, err := dialer.DialContext(t.Context(), "ws://"+server.Address+"/live", nil)
+
+	require.ErrorIs(t, err, websocket.ErrBadHandshake)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusTooManyRequests, response.StatusCode)
+}
+
+func TestHandshakesOfOneSessionDoNotLimitAnother(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, withBurstOfOne)
+	member := server.SignUp()
+	member.DialSocket("")
+
+	socket := server.SignIn(member.IDToken).DialSocket("")
+
+	assert.Equal(t, "heartbeat", socket.ReadEvent().Type)
 }

@@ -26,7 +26,7 @@ func (a *App) Handler() http.Handler {
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /healthz", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusOK) })
 	mux.Handle("GET /readyz", a.handleErrors(a.checkReadiness))
-	mux.Handle("GET /live", a.handleErrors(a.hub.ServeSocket))
+	mux.Handle("GET /live", a.limitHandshakes(a.handleErrors(a.hub.ServeSocket)))
 	mux.Handle("/", a.handleErrors(func(http.ResponseWriter, *http.Request) error {
 		return problem.ErrNotFound.WithDetail("no operation has this method and path")
 	}))
