@@ -21,13 +21,17 @@ import (
 // maxDetailLength bounds a detail that quotes the request.
 const maxDetailLength = 1000
 
-// writeError writes every error response of the server.
+// writeError writes err as a problem document, and logs it if the server is at fault.
 func (a *App) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	refusal := toProblem(err)
 	if refusal.Status >= http.StatusInternalServerError && !errors.Is(err, context.Canceled) {
 		a.logger.ErrorContext(r.Context(), "request failed",
 			"request_id", w.Header().Get(requestIDHeader), "route", r.Pattern, "error", err)
 	}
+	writeProblem(w, refusal)
+}
+
+func writeProblem(w http.ResponseWriter, refusal *problem.Error) {
 	if refusal.RetryAfter > 0 {
 		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
 	}

@@ -2,7 +2,9 @@ package app_test
 
 import (
 	"context"
+	"log/slog"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -12,10 +14,11 @@ import (
 	"klover/server/internal/servertest"
 )
 
-func startBehindDatabaseProxy(t *testing.T) (*servertest.Server, *servertest.Proxy) {
+func startBehindDatabaseProxy(t *testing.T, options ...servertest.Option) (*servertest.Server, *servertest.Proxy) {
 	t.Helper()
 	proxy := &servertest.Proxy{}
-	return servertest.Start(t, func(config *app.Config, _ *app.Adapters) { config.DatabaseURL = proxy.Route(t, config.DatabaseURL) }), proxy
+	withProxy := func(config *app.Config, _ *app.Adapters) { config.DatabaseURL = proxy.Route(t, config.DatabaseURL) }
+	return servertest.Start(t, append(options, withProxy)...), proxy
 }
 
 func TestDatabaseFailureIsUnavailableAndSignsNobodyOut(t *testing.T) {
@@ -39,6 +42,20 @@ func TestServerWithoutItsDatabaseIsHealthyButNotReady(t *testing.T) {
 
 	server.NewClient("").Get("/healthz").RequireStatus(http.StatusOK)
 	server.NewClient("").Get("/readyz").RequireProblem(http.StatusServiceUnavailable, memberapi.ProblemCodeUnavailable)
+}
+
+func TestFailedReadinessCheckLogsNoError(t *testing.T) {
+	t.Parallel()
+	var log strings.Builder
+	server, proxy := startBehindDatabaseProxy(t, func(_ *app.Config, adapters *app.Adapters) {
+		adapters.Logger = slog.New(slog.NewTextHandler(&log, &slog.HandlerOptions{Level: slog.LevelError}))
+	})
+	proxy.Disconnect()
+
+	server.NewClient("").Get("/readyz").RequireStatus(http.StatusServiceUnavailable)
+	server.Stop()
+
+	assert.NotContains(t, log.String(), "/readyz")
 }
 
 func TestUnknownRouteIsAProblemDocument(t *testing.T) {

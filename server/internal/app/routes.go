@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"fmt"
 	"net/http"
 	"time"
 
@@ -25,7 +24,7 @@ const (
 func (a *App) Handler() http.Handler {
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /healthz", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusOK) })
-	mux.Handle("GET /readyz", a.handleErrors(a.checkReadiness))
+	mux.HandleFunc("GET /readyz", a.serveReadiness)
 	mux.Handle("GET /live", a.limitHandshakes(a.handleErrors(a.hub.ServeSocket)))
 	mux.Handle("/", a.handleErrors(func(http.ResponseWriter, *http.Request) error {
 		return problem.ErrNotFound.WithDetail("no operation has this method and path")
@@ -71,15 +70,17 @@ func (r authenticatingRouter) HandleFunc(pattern string, operation func(http.Res
 	r.Handle(pattern, limitDuration(handler))
 }
 
-func (a *App) checkReadiness(w http.ResponseWriter, r *http.Request) error {
+// serveReadiness logs no error. An instance is not ready while it starts, and the hub and the jobs log
+// a lost connection.
+func (a *App) serveReadiness(w http.ResponseWriter, r *http.Request) {
 	ctx, cancel := context.WithTimeout(r.Context(), readinessTimeout)
 	defer cancel()
-	if err := a.db.PingContext(ctx); err != nil {
-		return fmt.Errorf("%w: %w", problem.ErrUnavailable.WithDetail("MySQL is unreachable"), err)
+	switch {
+	case a.db.PingContext(ctx) != nil:
+		writeProblem(w, problem.ErrUnavailable.WithDetail("MySQL is unreachable"))
+	case !a.hub.IsSubscribed():
+		writeProblem(w, problem.ErrUnavailable.WithDetail("Redis is unreachable"))
+	default:
+		w.WriteHeader(http.StatusOK)
 	}
-	if !a.hub.IsSubscribed() {
-		return problem.ErrUnavailable.WithDetail("Redis is unreachable")
-	}
-	w.WriteHeader(http.StatusOK)
-	return nil
 }
