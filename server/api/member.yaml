@@ -1114,7 +1114,7 @@ components:
         failedJoinAttempts:
           { type: array, maxItems: 1000000, items: { type: string, format: date-time } }
         memberships:
-          { type: array, maxItems: 1000000, items: { $ref: '#/components/schemas/Membership' } }
+          { type: array, maxItems: 1000000, items: { $ref: '#/components/schemas/ExportedMembership' } }
         applications:
           { type: array, maxItems: 1000000, items: { $ref: '#/components/schemas/Application' } }
         attendance:
@@ -1132,6 +1132,14 @@ components:
       properties:
         createdAt: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
+    ExportedMembership:
+      allOf:
+        - $ref: '#/components/schemas/Membership'
+        - type: object
+          required: [suspendedAt, leftAt]
+          properties:
+            suspendedAt: { type: string, format: date-time, nullable: true }
+            leftAt: { type: string, format: date-time, nullable: true }
     ExportedAttendance:
       type: object
       required: [eventType, eventId, createdAt]

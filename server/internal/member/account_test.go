@@ -83,6 +83,20 @@ func TestExportHoldsEveryStoredTextOfTheMember(t *testing.T) {
 	}
 }
 
+func TestExportShowsASuspensionThatOutlastsLeaving(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	member := server.AddMember(server.CreateClub())
+	suspended := server.SetMembershipStatus(member.Membership.ID, memberapi.MembershipStatusSuspended)
+	server.Clock.Advance(time.Hour)
+	member.Leave()
+
+	membership := servertest.Decode[memberapi.AccountExport](member.Get("/me/export")).Memberships[0]
+
+	assert.Equal(t, suspended.SuspendedAt, membership.SuspendedAt)
+	assert.Equal(t, new(scalar.NewTime(server.Clock.Now())), membership.LeftAt)
+}
+
 func TestExportHoldsNothingOfOtherMembers(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)

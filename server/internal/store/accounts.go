@@ -28,7 +28,9 @@ func (s *Store) ExportAccount(ctx context.Context, profileID scalar.ID) (membera
 			WHERE s.profile_id = ? ORDER BY d.id`, profileID),
 		exportRows(ctx, s.db, &export.FailedJoinAttempts, `
 			SELECT attempted_at FROM failed_join_attempts WHERE profile_id = ? ORDER BY attempted_at`, profileID),
-		exportRows(ctx, s.db, &export.Memberships, membershipQuery+` WHERE m.profile_id = ? ORDER BY m.joined_at`, profileID),
+		exportRows(ctx, s.db, &export.Memberships, `
+			SELECT m.suspended_at, m.left_at,`+membershipColumns+membershipTables+`
+			WHERE m.profile_id = ? ORDER BY m.joined_at`, profileID),
 		exportRows(ctx, s.db, &export.Applications, applicationQuery+` WHERE a.profile_id = ? ORDER BY a.created_at`, profileID),
 		exportRows(ctx, s.db, &export.Attendance, `
 			SELECT a.event_type, a.event_id, a.created_at FROM memberships m JOIN attendance a ON a.membership_id = m.id

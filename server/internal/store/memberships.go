@@ -12,10 +12,12 @@ import (
 )
 
 const (
-	membershipQuery = `
-		SELECT m.id, m.profile_id, m.club_id, m.status, m.messages_muted, m.joined_at, t.id AS thread_id,
-			IF(m.status = 'active', c.address, NULL) AS 'club.address',` + embeddedClubColumns + `
+	membershipColumns = `
+		m.id, m.profile_id, m.club_id, m.status, m.messages_muted, m.joined_at, t.id AS thread_id,
+		IF(m.status = 'active', c.address, NULL) AS 'club.address',` + embeddedClubColumns
+	membershipTables = `
 		FROM memberships m JOIN clubs c ON c.id = m.club_id JOIN threads t ON t.membership_id = m.id`
+	membershipQuery = `SELECT` + membershipColumns + membershipTables
 
 	platformMembershipQuery = `
 		SELECT STRAIGHT_JOIN m.id, m.club_id, m.profile_id, p.display_name, p.nickname, m.status, m.messages_muted,
