@@ -7,23 +7,22 @@ import (
 	"net"
 	"net/http"
 	"slices"
-	"strings"
 	"sync"
 	"time"
 
 	"github.com/gorilla/websocket"
 
 	"klover/server/api/memberapi"
+	"klover/server/internal/auth"
 	"klover/server/internal/problem"
 	"klover/server/internal/scalar"
 	"klover/server/internal/store"
 )
 
 const (
-	subprotocol             = "klover.v1"
-	bearerSubprotocolPrefix = "bearer."
-	maxClientFrameBytes     = 512
-	queryTimeout            = 20 * time.Second
+	subprotocol         = "klover.v1"
+	maxClientFrameBytes = 512
+	queryTimeout        = 20 * time.Second
 	// kernelSendBufferBytes replaces a default that grows to megabytes if the client stops reading.
 	kernelSendBufferBytes = 64 << 10
 )
@@ -86,7 +85,7 @@ func (h *Hub) ServeSocket(w http.ResponseWriter, r *http.Request) error {
 // registerSocket runs before anything is read from MySQL, so no revocation can fall between the read
 // and the registration.
 func (h *Hub) registerSocket(conn *websocket.Conn, r *http.Request) (*socket, error) {
-	session, err := h.options.Sessions.ParseToken(getBearerToken(r))
+	session, err := h.options.Sessions.ParseToken(auth.GetSocketToken(r))
 	if err != nil {
 		return nil, err
 	}
@@ -144,15 +143,6 @@ func (h *Hub) authorizeSocket(ctx context.Context, s *socket) ([]*websocket.Prep
 		}
 	}
 	return append(frames, h.prepareFrame(eventHeartbeat, nil)), nil
-}
-
-func getBearerToken(r *http.Request) string {
-	for _, protocol := range websocket.Subprotocols(r) {
-		if token, isBearer := strings.CutPrefix(protocol, bearerSubprotocolPrefix); isBearer {
-			return token
-		}
-	}
-	return ""
 }
 
 func getCloseCode(err error) int {

@@ -114,8 +114,8 @@ func (p *Publisher) PublishMembership(ctx context.Context, clubID, profileID sca
 		memberapi.Invalidation{ClubID: clubID, Resource: memberapi.ResourceMembership})
 }
 
-// PublishApplication tells the profile to refetch its memberships and applications.
-func (p *Publisher) PublishApplication(ctx context.Context, clubID, profileID scalar.ID) {
+// InvalidateProfile tells the profile, member or not, to refetch its memberships and applications.
+func (p *Publisher) InvalidateProfile(ctx context.Context, clubID, profileID scalar.ID) {
 	p.publish(ctx, command{Action: actionSendToProfile, ProfileID: profileID, EventType: eventInvalidate},
 		memberapi.Invalidation{ClubID: clubID, Resource: memberapi.ResourceMembership})
 }

@@ -13,7 +13,7 @@ func (h *Handlers) CreateApplication(ctx context.Context, request memberapi.Crea
 	if err != nil {
 		return nil, err
 	}
-	h.Publisher.PublishApplication(ctx, application.ClubID, application.ProfileID)
+	h.Publisher.InvalidateProfile(ctx, application.ClubID, application.ProfileID)
 	return memberapi.CreateApplication200JSONResponse(application), nil
 }
 
@@ -28,6 +28,6 @@ func (h *Handlers) WithdrawApplication(ctx context.Context, request memberapi.Wi
 	if err := h.Store.CloseApplication(ctx, application, memberapi.ApplicationStatusWithdrawn); err != nil {
 		return nil, err
 	}
-	h.Publisher.PublishApplication(ctx, application.ClubID, application.ProfileID)
+	h.Publisher.InvalidateProfile(ctx, application.ClubID, application.ProfileID)
 	return memberapi.WithdrawApplication204Response{}, nil
 }

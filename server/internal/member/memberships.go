@@ -25,7 +25,7 @@ func (h *Handlers) UpdateMembership(ctx context.Context, request memberapi.Updat
 	if err := h.Store.SetMessagesMuted(ctx, membership.ID, membership.MessagesMuted); err != nil {
 		return nil, err
 	}
-	h.Publisher.PublishApplication(ctx, membership.ClubID, membership.ProfileID)
+	h.Publisher.InvalidateProfile(ctx, membership.ClubID, membership.ProfileID)
 	return memberapi.UpdateMembership200JSONResponse(membership), nil
 }
 

@@ -74,7 +74,7 @@ func (s *Socket) ReadPublishedEvents() []Event {
 
 	s.markerID = scalar.NewID()
 	clear(s.markerID[:6])
-	live.NewPublisher(redisClient, databaseConfig.DBName+":live", slog.Default()).PublishApplication(s.t.Context(), s.markerID, profileID)
+	live.NewPublisher(redisClient, databaseConfig.DBName+":live", slog.Default()).InvalidateProfile(s.t.Context(), s.markerID, profileID)
 	var events []Event
 	for event := s.ReadEvent(); !strings.Contains(string(event.Data), s.markerID.String()); event = s.ReadEvent() {
 		events = append(events, event)
