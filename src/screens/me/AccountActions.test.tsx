@@ -12,6 +12,7 @@ const WELCOME_HEADING = 'How old are you?';
 const accountExport: Schemas['AccountExport'] = {
   ...buildMe(),
   exportedAt: '2027-01-12T19:47:00.000Z',
+  memberships: [],
   googleSubject: 'google-subject',
   sessions: [],
   devices: [],
