@@ -3,6 +3,9 @@ export const messages = {
   unreadCount_other: '{{count}} unread',
   yourClubs: 'Your clubs',
   listHint: 'You have one conversation with each of your clubs. Other members never see it.',
+  undeliverableTitle: 'Unsent messages',
+  undeliverableHint:
+    'You wrote these to a club that you have left, or that has paused your membership.',
   preview: {
     empty: 'No messages yet. Say hello!',
     own: 'You: {{text}}',

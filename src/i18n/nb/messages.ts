@@ -5,6 +5,9 @@ export const messages: typeof english = {
   unreadCount_other: '{{count}} uleste',
   yourClubs: 'Klubbene dine',
   listHint: 'Du har én samtale med hver av klubbene dine. Andre medlemmer ser den aldri.',
+  undeliverableTitle: 'Usendte meldinger',
+  undeliverableHint:
+    'Du skrev disse til en klubb du har forlatt, eller som har satt medlemskapet ditt på pause.',
   preview: {
     empty: 'Ingen meldinger ennå. Si hei!',
     own: 'Du: {{text}}',

@@ -15,10 +15,12 @@ import { spacing } from '../../theme';
 import { ThreadListSkeleton } from './skeletons';
 import { ThreadRow } from './ThreadRow';
 import { buildThreadSummaries } from './threadSummaries';
+import { UndeliverableMessages, useUndeliverableEntries } from './UndeliverableMessages';
 
 export function ThreadListScreen() {
   const { t } = useTranslation();
   const hasClub = useMe().memberships.length > 0;
+  const hasUndeliverableMessages = useUndeliverableEntries().length > 0;
   const count = useUnreadCount();
   const overline = count > 0 ? t('messages.unreadCount', { count }) : t('messages.yourClubs');
 
@@ -29,7 +31,11 @@ export function ThreadListScreen() {
         overline={hasClub ? overline : t('common.appName')}
         trailing={<PlayerCodeButton />}
       />
-      {hasClub ? <ThreadList /> : <MembershipGate membership={null}>{() => null}</MembershipGate>}
+      {hasClub || hasUndeliverableMessages ? (
+        <ThreadList />
+      ) : (
+        <MembershipGate membership={null}>{() => null}</MembershipGate>
+      )}
     </Screen>
   );
 }
@@ -51,9 +57,12 @@ function ThreadList() {
           {buildThreadSummaries({ memberships, threads, entries, drafts }).map((summary) => (
             <ThreadRow key={summary.membership.id} summary={summary} />
           ))}
-          <Text variant="caption" color="textTertiary" align="center" style={styles.hint}>
-            {t('messages.listHint')}
-          </Text>
+          {memberships.length > 0 && (
+            <Text variant="caption" color="textTertiary" align="center" style={styles.hint}>
+              {t('messages.listHint')}
+            </Text>
+          )}
+          <UndeliverableMessages />
         </ScrollContent>
       )}
     </QueryContent>
