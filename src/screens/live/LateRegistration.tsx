@@ -8,8 +8,10 @@ import type { ClockProps } from './types';
 export function LateRegistration({ tournament, position }: ClockProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  if (tournament.lateRegistrationEndIndex === null) return null;
-  const endTime = estimateLateRegistrationEnd(tournament, tournament.levels ?? [], position);
+  const levels = tournament.levels ?? [];
+  const endIndex = tournament.lateRegistrationEndIndex;
+  if (endIndex === null || endIndex >= levels.length) return null;
+  const endTime = estimateLateRegistrationEnd(tournament, levels, position);
 
   function getStatus(): string {
     if (!endTime) return t('live.lateRegistration.closed');
@@ -18,12 +20,7 @@ export function LateRegistration({ tournament, position }: ClockProps) {
   }
 
   return (
-    <Text
-      variant="caption"
-
-      color={endTime ? 'onGradientSecondary' : 'textTertiary'}
-      align="center"
-    >
+    <Text variant="caption" color={endTime ? 'onGradientSecondary' : 'textTertiary'} align="center">
       {getStatus()}
     </Text>
   );

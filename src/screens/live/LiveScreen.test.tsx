@@ -78,6 +78,12 @@ describe('a running level', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('says nothing of a late registration that ends after the published levels', async () => {
+    await openLive([buildRunningTournament({ lateRegistrationEndIndex: 10 })]);
+
+    expect(screen.queryByText(/Late registration/)).toBeNull();
+  });
+
   it('opens the structure', async () => {
     await openLive();
 
