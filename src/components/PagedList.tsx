@@ -27,7 +27,10 @@ export function PagedList<Item>({ pagination, onRefresh, ...listProps }: Props<I
       ListFooterComponent={pagination && <PageLoader pagination={pagination} />}
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
-      onEndReached={() => pagination && loadNextPage(pagination)}
+      // After a failure, only the footer's Retry loads the page.
+      onEndReached={() =>
+        pagination && !pagination.isFetchNextPageError && loadNextPage(pagination)
+      }
       {...listProps}
     />
   );

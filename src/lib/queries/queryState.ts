@@ -14,3 +14,15 @@ export interface PaginationState {
   isFetchNextPageError: boolean;
   fetchNextPage: () => Promise<unknown>;
 }
+
+/** For a list that has items from another source: a first page that has not loaded is its next. */
+export function getPaginationState(query: QueryState<unknown> & PaginationState): PaginationState {
+  if (query.data !== undefined) return query;
+  return {
+    hasNextPage: true,
+    isFetching: query.isFetching,
+    isFetchingNextPage: query.isFetching,
+    isFetchNextPageError: query.error !== null,
+    fetchNextPage: query.refetch,
+  };
+}

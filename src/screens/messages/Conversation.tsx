@@ -6,23 +6,12 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StatusBanner } from '../../components/StatusBanner';
 import { StateMessage } from '../../components/ui';
 import type { Membership } from '../../lib/api/types';
-import type { PaginationState, QueryState } from '../../lib/queries/queryState';
+import { getPaginationState } from '../../lib/queries/queryState';
 import { Composer } from './Composer';
 import { MessageList, type MessageListHandle } from './MessageList';
 import { MutedBar } from './MutedBar';
 import { ThreadSkeleton } from './skeletons';
 import { useConversation } from './useConversation';
-
-/** Presents a history that has not loaded as the page before the queued messages. */
-function getFirstPageState({ isFetching, error, refetch }: QueryState<unknown>): PaginationState {
-  return {
-    hasNextPage: true,
-    isFetching,
-    isFetchingNextPage: isFetching,
-    isFetchNextPageError: error !== null,
-    fetchNextPage: refetch,
-  };
-}
 
 export function Conversation({ membership }: { membership: Membership }) {
   const { t } = useTranslation();
@@ -39,7 +28,7 @@ export function Conversation({ membership }: { membership: Membership }) {
             ref={listRef}
             clubName={club.name}
             messages={messages}
-            pagination={query.data ? query : getFirstPageState(query)}
+            pagination={getPaginationState(query)}
           />
         </>
       ) : (

@@ -6,7 +6,8 @@ import { useFormatters } from '../../i18n/format';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 interface Props {
-  count: number;
+  /** Null when it is unknown. */
+  count: number | null;
   isExpanded: boolean;
   onChange(isExpanded: boolean): void;
 }
@@ -24,9 +25,11 @@ export function EarlierToggle({ count, isExpanded, onChange }: Props) {
       <Text variant="label" color="textSecondary" style={styles.label}>
         {t('schedule.earlier')}
       </Text>
-      <Text variant="caption" color="textTertiary">
-        {formatNumber(count)}
-      </Text>
+      {count !== null && (
+        <Text variant="caption" color="textTertiary">
+          {formatNumber(count)}
+        </Text>
+      )}
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
     </Touchable>
   );

@@ -10,6 +10,7 @@ import { Button, SectionLabel, StateMessage } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { EventType } from '../../lib/api/types';
 import { getItems } from '../../lib/queries/pagination';
+import { getPaginationState } from '../../lib/queries/queryState';
 import { useEventList } from '../../lib/queries/schedule';
 import { useSession } from '../../lib/session/sessionContext';
 import { spacing } from '../../theme';
@@ -31,20 +32,22 @@ export function EventList({ clubId, eventType, onShowOtherType }: Props) {
   const upcomingQuery = useEventList(clubId, eventType, 'upcoming');
   const pastQuery = useEventList(clubId, eventType, 'past');
   const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
+  const hasPastFailed = pastQuery.data === undefined && pastQuery.errorUpdateCount > 0;
 
   const items = buildScheduleItems(
     {
       upcoming: getItems(upcomingQuery.data),
       isUpcomingComplete: !upcomingQuery.hasNextPage,
       past: getItems(pastQuery.data),
-      pastCount: pastQuery.data?.pages[0]?.totalCount ?? 0,
+      pastCount: hasPastFailed ? null : (pastQuery.data?.pages[0]?.totalCount ?? 0),
       isEarlierExpanded,
       now: serverTime.now(),
     },
     t,
     formatters,
   );
-  const pagination = isEarlierExpanded && !upcomingQuery.hasNextPage ? pastQuery : upcomingQuery;
+  const pagination =
+    isEarlierExpanded && !upcomingQuery.hasNextPage ? getPaginationState(pastQuery) : upcomingQuery;
 
   function renderItem({ item }: { item: ScheduleItem }) {
     switch (item.type) {

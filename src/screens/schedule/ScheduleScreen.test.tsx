@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { LostResponse } from '../../testing/fakeApi';
+import { LostResponse, ProblemResponse } from '../../testing/fakeApi';
 import { buildCashNight, buildPage, buildTournament } from '../../testing/fixtures';
 import { press, pullToRefresh } from '../../testing/interactions';
 import { serveSchedule } from '../../testing/scheduleApi';
@@ -60,6 +60,23 @@ describe('Schedule', () => {
     expect(screen.getByText('Friday Freezeout')).toBeOnTheScreen();
   });
 
+  it('keeps Earlier, with Retry, when only the past events fail to load', async () => {
+    const app = new TestApp();
+    app.api.handle('get', '/clubs/{id}/tournaments', ({ query }) => {
+      if (query.period === 'past') throw new ProblemResponse(503, 'unavailable');
+      return buildPage([]);
+    });
+    await app.launch();
+    await advanceTime(5000);
+    await press(/Earlier/);
+    await advanceTime(5000);
+    serveSchedule(app.api, { tournaments: [buildTournament({ status: 'finished' })] });
+
+    await press('Retry');
+
+    expect(screen.getByText('Friday Freezeout')).toBeOnTheScreen();
+  });
+
   it('loads the next page at the end of the list', async () => {
     const app = new TestApp();
     app.api.handle('get', '/clubs/{id}/tournaments', ({ query }) => {
@@ -72,6 +89,20 @@ describe('Schedule', () => {
     await app.launch();
 
     expect(await screen.findByText('Sunday Turbo')).toBeOnTheScreen();
+  });
+
+  it('requests a page that was refused only once', async () => {
+    const app = new TestApp();
+    app.api.handle('get', '/clubs/{id}/tournaments', ({ query }) => {
+      if (query.cursor !== undefined) throw new ProblemResponse(400, 'malformed_request');
+      return query.period === 'past' ? buildPage([]) : buildPage([buildTournament()], 'page-2');
+    });
+
+    await app.launch();
+    await advanceTime(5000);
+
+    const requests = app.api.getRequests('get', '/clubs/{id}/tournaments');
+    expect(requests.filter(({ query }) => query.cursor === 'page-2')).toHaveLength(1);
   });
 
   it('shows a new event when the socket reports a change', async () => {

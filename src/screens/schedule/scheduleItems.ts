@@ -11,7 +11,7 @@ export type ScheduleItem = { key: string } & (
   | { type: 'section'; label: string }
   | { type: 'event'; event: ScheduleEvent }
   | { type: 'empty' }
-  | { type: 'earlier'; count: number }
+  | { type: 'earlier'; count: number | null }
 );
 
 interface ScheduleInput {
@@ -19,7 +19,8 @@ interface ScheduleInput {
   /** False while more upcoming pages remain, since "Earlier" comes after the last of them. */
   isUpcomingComplete: boolean;
   past: ScheduleEvent[];
-  pastCount: number;
+  /** Null when the past events failed to load. "Earlier" then stays, and offers Retry. */
+  pastCount: number | null;
   isEarlierExpanded: boolean;
   now: number;
 }
@@ -64,8 +65,8 @@ export function buildScheduleItems(
   const expired = upcoming
     .filter((event) => isPast(event, now) && !pastIds.has(event.id))
     .reverse();
-  const count = expired.length + pastCount;
-  if (count > 0) items.push({ type: 'earlier', key: 'earlier', count });
+  const count = pastCount === null ? null : expired.length + pastCount;
+  if (count !== 0) items.push({ type: 'earlier', key: 'earlier', count });
   if (isEarlierExpanded) items.push(...groupEvents('past', [...expired, ...past], getMonthLabel));
   return items;
 }
