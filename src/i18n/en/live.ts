@@ -34,7 +34,6 @@ export const live = {
   emptyTitle: 'No live tournament',
   emptyMessage: 'The clock shows up here as soon as the club starts a tournament.',
   nextTournament: 'Next tournament',
-  seeSchedule: 'See the schedule',
   waitingTitle: 'Waiting for the clock',
   waitingMessage: 'The tournament is under way. Its clock shows up here when the club starts it.',
   breakAlert: {

@@ -1,7 +1,6 @@
 export const news = {
   emptyTitle: 'No news yet',
   emptyMessage: 'Posts and polls from your club will show up here.',
-  seeSchedule: 'See the schedule',
   readMore: 'Read more',
   showLess: 'Show less',
   image: {

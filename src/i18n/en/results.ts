@@ -30,6 +30,5 @@ export const results = {
     'Chart of your last {{total}} placements. Best: {{best}}. Latest: {{latest}}. On average you finished ahead of {{percentage}}% of the other players.',
   emptyTitle: 'No results yet',
   emptyMessage: 'Your placements and the leaderboard show up here when the club publishes them.',
-  seeSchedule: 'See the schedule',
   notPublishedMessage: '{{club}} has chosen not to show placements or a leaderboard in Kløver.',
 };

@@ -4,6 +4,7 @@ export const schedule = {
   emptyTitle: { tournament: 'No tournaments planned', cash: 'No cash games planned' },
   emptyMessage: 'New events show up here as soon as the club publishes them.',
   showOther: { tournament: 'See cash games', cash: 'See tournaments' },
+  seeSchedule: 'See the schedule',
   sections: { now: 'Now', thisWeek: 'This week', nextWeek: 'Next week' },
   earlier: 'Earlier',
   statuses: {

@@ -36,7 +36,6 @@ export const live: typeof english = {
   emptyTitle: 'Ingen turnering pågår',
   emptyMessage: 'Klokka vises her så snart klubben starter en turnering.',
   nextTournament: 'Neste turnering',
-  seeSchedule: 'Se programmet',
   waitingTitle: 'Venter på klokka',
   waitingMessage: 'Turneringen er i gang. Klokka vises her når klubben starter den.',
   breakAlert: {

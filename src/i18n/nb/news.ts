@@ -3,7 +3,6 @@ import type { news as english } from '../en/news';
 export const news: typeof english = {
   emptyTitle: 'Ingen nyheter ennå',
   emptyMessage: 'Innlegg og avstemninger fra klubben dukker opp her.',
-  seeSchedule: 'Se programmet',
   readMore: 'Les mer',
   showLess: 'Vis mindre',
   image: {

@@ -32,7 +32,6 @@ export const results: typeof english = {
     'Graf over dine siste {{total}} plasseringer. Beste: {{best}}. Siste: {{latest}}. I snitt endte du foran {{percentage}} % av de andre spillerne.',
   emptyTitle: 'Ingen resultater ennå',
   emptyMessage: 'Plasseringene dine og sammenlagtlisten dukker opp her når klubben publiserer dem.',
-  seeSchedule: 'Se programmet',
   notPublishedMessage:
     '{{club}} har valgt å ikke vise plasseringer eller sammenlagtliste i Kløver.',
 };

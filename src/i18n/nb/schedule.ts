@@ -6,6 +6,7 @@ export const schedule: typeof english = {
   emptyTitle: { tournament: 'Ingen turneringer planlagt', cash: 'Ingen cash games planlagt' },
   emptyMessage: 'Nye arrangementer dukker opp her så snart klubben publiserer dem.',
   showOther: { tournament: 'Se cash games', cash: 'Se turneringer' },
+  seeSchedule: 'Se programmet',
   sections: { now: 'Nå', thisWeek: 'Denne uka', nextWeek: 'Neste uke' },
   earlier: 'Tidligere',
   statuses: {

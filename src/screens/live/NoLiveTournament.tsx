@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, StateMessage, Text, Touchable } from '../../components/ui';
+import { SeeScheduleButton } from '../../components/SeeScheduleButton';
+import { Icon, StateMessage, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { Tournament } from '../../lib/api/types';
 import { createStyles, radii, spacing } from '../../theme';
@@ -10,7 +11,6 @@ import { createStyles, radii, spacing } from '../../theme';
 /** `tournaments` are the club's upcoming ones, soonest first. */
 export function NoLiveTournament({ tournaments }: { tournaments: Tournament[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const nextTournament = tournaments.find(
     ({ status }) => status === 'scheduled' || status === 'registering',
   );
@@ -22,16 +22,7 @@ export function NoLiveTournament({ tournaments }: { tournaments: Tournament[] })
       title={t('live.emptyTitle')}
       message={t('live.emptyMessage')}
     >
-      {nextTournament ? (
-        <NextTournamentCard tournament={nextTournament} />
-      ) : (
-        <Button
-          label={t('live.seeSchedule')}
-          icon="calendar-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('Home', { screen: 'Schedule' })}
-        />
-      )}
+      {nextTournament ? <NextTournamentCard tournament={nextTournament} /> : <SeeScheduleButton />}
     </StateMessage>
   );
 }

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Button, StateMessage } from '../../components/ui';
+import { SeeScheduleButton } from '../../components/SeeScheduleButton';
+import { StateMessage } from '../../components/ui';
 import { NewsSkeleton } from './NewsSkeleton';
 import { PostCard } from './PostCard';
 import { useFeed } from './useFeed';
@@ -13,7 +13,6 @@ import { useScrollToPost } from './useScrollToPost';
 
 export function NewsFeed({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { newsQuery, posts, refresh } = useFeed(clubId);
   const listRef = useScrollToPost(posts, newsQuery.isFetching);
   // The list recycles its cards, so they cannot hold this themselves.
@@ -29,11 +28,7 @@ export function NewsFeed({ clubId }: { clubId: string }) {
               title={t('news.emptyTitle')}
               message={t('news.emptyMessage')}
             >
-              <Button
-                label={t('news.seeSchedule')}
-                variant="secondary"
-                onPress={() => navigation.navigate('Home', { screen: 'Schedule' })}
-              />
+              <SeeScheduleButton />
             </StateMessage>
           </ScrollContent>
         ) : (

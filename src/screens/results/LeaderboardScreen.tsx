@@ -5,6 +5,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { SeeScheduleButton } from '../../components/SeeScheduleButton';
 import { StackHeader } from '../../components/StackHeader';
 import { SectionLabel, StateMessage } from '../../components/ui';
 import { useMembership } from '../../lib/queries/memberships';
@@ -55,7 +56,9 @@ function Leaderboard(reference: SeasonReference) {
                 icon="podium-outline"
                 title={t('results.noLeaderboardTitle')}
                 message={t('results.noLeaderboardMessage')}
-              />
+              >
+                <SeeScheduleButton />
+              </StateMessage>
             }
             ItemSeparatorComponent={null}
             pagination={query}

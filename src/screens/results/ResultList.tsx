@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Button, StateMessage, Text } from '../../components/ui';
+import { SeeScheduleButton } from '../../components/SeeScheduleButton';
+import { StateMessage, Text } from '../../components/ui';
 import { getItems } from '../../lib/queries/pagination';
 import { usePlacements, useRankings, type SeasonReference } from '../../lib/queries/results';
 import { spacing } from '../../theme';
@@ -74,7 +74,6 @@ export function ResultList({ clubId, season, onSelectSeason }: Props) {
 
 function NoResultsMessage({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <ScrollContent onRefresh={onRefresh}>
       <StateMessage
@@ -82,11 +81,7 @@ function NoResultsMessage({ onRefresh }: { onRefresh: () => Promise<unknown> }) 
         title={t('results.emptyTitle')}
         message={t('results.emptyMessage')}
       >
-        <Button
-          label={t('results.seeSchedule')}
-          variant="secondary"
-          onPress={() => navigation.navigate('Home', { screen: 'Schedule' }, { pop: true })}
-        />
+        <SeeScheduleButton />
       </StateMessage>
     </ScrollContent>
   );

@@ -198,5 +198,6 @@ describe('the full leaderboard', () => {
     await app.emit({ type: 'invalidate', data: { clubId: 'oslo', resource: 'results' } });
 
     expect(screen.getByText('No leaderboard yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See the schedule' })).toBeOnTheScreen();
   });
 });
