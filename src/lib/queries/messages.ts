@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/client';
 import type { Me, Membership, Message, Page, Thread } from '../api/types';
@@ -14,12 +19,12 @@ export function getMessagesKey(clubId: string) {
 }
 
 export function getMessagesOptions(api: ApiClient, { clubId, threadId }: Membership) {
-  return {
+  return infiniteQueryOptions({
     ...cursorPagination,
     queryKey: getMessagesKey(clubId),
-    queryFn: ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
+    queryFn: ({ pageParam, signal }) =>
       api.get('/threads/{id}/messages', { id: threadId, query: { cursor: pageParam }, signal }),
-  };
+  });
 }
 
 /** The thread's messages, newest first. */

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/client';
 import type { NewsPost, Page, Poll } from '../api/types';
@@ -12,12 +17,12 @@ export function getNewsKey(clubId: string) {
 }
 
 export function getNewsOptions(api: ApiClient, clubId: string) {
-  return {
+  return infiniteQueryOptions({
     ...cursorPagination,
     queryKey: getNewsKey(clubId),
-    queryFn: ({ pageParam, signal }: { pageParam?: string; signal: AbortSignal }) =>
+    queryFn: ({ pageParam, signal }) =>
       api.get('/clubs/{id}/news', { id: clubId, query: { cursor: pageParam }, signal }),
-  };
+  });
 }
 
 export function useNews(clubId: string) {
