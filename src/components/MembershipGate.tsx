@@ -32,7 +32,7 @@ export function MembershipGate({ membership, header, children }: Props) {
   );
 }
 
-export function PausedMessage({ clubName }: { clubName: string }) {
+function PausedMessage({ clubName }: { clubName: string }) {
   const { t } = useTranslation();
   return (
     <StateMessage

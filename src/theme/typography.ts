@@ -14,7 +14,6 @@ function defineVariant(fontSize: number, lineHeight: number, weight: FontWeight,
 }
 
 export const typography = {
-  clock: defineVariant(72, 86, 'extrabold', -2),
   display: defineVariant(42, 50, 'extrabold', -1.2),
   title: defineVariant(24, 30, 'bold', -0.5),
   heading: defineVariant(20, 26, 'bold', -0.4),

@@ -4,7 +4,7 @@ import { ApiError } from './apiError';
 import type { paths } from './schema.gen';
 import type { Problem } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 

@@ -16,7 +16,7 @@ export const CACHE_STORAGE_KEY = 'klover.queryCache';
 const CACHE_FORMAT_VERSION = 1;
 
 /** AsyncStorage on Android holds about 2 MB a value, and 6 MB in all with the write queue. */
-export const MAX_CACHE_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 1_500_000;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

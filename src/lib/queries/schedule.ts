@@ -33,7 +33,7 @@ const EVENT_PATHS = {
   cash: { list: '/clubs/{id}/cash-nights', detail: '/cash-nights/{id}' },
 } as const;
 
-export function getEventListKey(clubId: string, eventType: EventType, period: Period) {
+function getEventListKey(clubId: string, eventType: EventType, period: Period) {
   return queryKeys.club(clubId, 'schedule', eventType, 'list', period);
 }
 

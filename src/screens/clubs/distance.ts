@@ -13,7 +13,7 @@ function toRadians(degrees: number): number {
 }
 
 /** Returns the great-circle distance, by the haversine formula. */
-export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(toRadians(from.lat)) *
