@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient, IconButton, SegmentedControl, Watermark } from '../../components/ui';
-import { useDarkStatusBar } from '../../components/useDarkStatusBar';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
+import { useDarkStatusBar } from './useDarkStatusBar';
 
 const MODES = ['map', 'list'] as const;
 
