@@ -16,10 +16,10 @@ export const account: typeof english = {
     leaveMessage:
       'Du mister tilgangen til program, nyheter, resultater og meldinger. For å komme tilbake trenger du en invitasjonskode eller en ny søknad.',
     leaveSuspendedMessage:
-      'Pausen gjelder også etter at du har forlatt klubben. Du kan ikke bli med igjen før klubben opphever den.',
+      'Medlemskapet står på pause også etter at du har forlatt klubben. Du kan ikke bli med igjen før klubben åpner for det.',
     left: 'Du har forlatt {{club}}',
     messages: 'Meldinger fra klubben',
-    yourNote: 'Din hilsen',
+    yourNote: 'Hilsenen din',
     withdraw: 'Trekk søknaden',
     withdrawTitle: 'Trekke søknaden?',
     withdrawMessage: '{{club}} vil ikke lenger behandle den. Du kan søke på nytt senere.',

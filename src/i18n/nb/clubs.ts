@@ -8,7 +8,7 @@ export const clubs: typeof english = {
   awaitingApprovalMessage: '{{club}} dukker opp her så snart klubben har godkjent deg.',
   joinByCode: 'Bruk invitasjonskode',
   findOnMap: 'Finn en klubb på kartet',
-  findOnMapHint: 'Søk hos klubber i hele Norge',
+  findOnMapHint: 'Søk om medlemskap i hele Norge',
   pausedTitle: 'Medlemskapet er satt på pause',
   pausedMessage:
     '{{club}} har satt medlemskapet ditt på pause. Bare klubben kan aktivere det igjen.',

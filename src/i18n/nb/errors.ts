@@ -19,7 +19,7 @@ export const errors: typeof english = {
     thread_muted: 'Meldinger fra denne klubben er slått av.',
     poll_has_votes: 'Avstemningen har allerede stemmer.',
     id_conflict: 'Det kunne ikke lagres. Slett det og skriv det på nytt.',
-    poll_closed: 'Avstemningen er avsluttet',
+    poll_closed: 'Avstemningen er stengt',
     payload_too_large: 'Det er for langt til å sendes.',
     unsupported_media_type: 'Denne typen innhold støttes ikke.',
     validation_failed: 'Noe av det du skrev, ble ikke godtatt. Se over det og prøv igjen.',

@@ -31,7 +31,7 @@ export const finder: typeof english = {
   statuses: { active: 'Aktiv', suspended: 'På pause', pending: 'Venter', rejected: 'Avslått' },
   statusTitles: {
     active: 'Du er medlem',
-    suspended: 'Medlemskapet er på pause',
+    suspended: 'Medlemskapet er satt på pause',
     pending: 'Venter på klubben',
     rejected: 'Søknaden ble ikke godkjent',
   },

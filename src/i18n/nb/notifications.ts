@@ -19,7 +19,7 @@ export const notifications: typeof english = {
   sectionLabel: 'Varsle meg om',
   alwaysOn: 'Alltid på',
   scopeHint: 'Valgene gjelder alle klubbene dine. Et varsel viser aldri hva som står i en melding.',
-  offlineHint: 'Du må være på nett for å endre disse.',
+  offlineHint: 'Du må være på nett for å endre valgene.',
   saveFailed: 'Valget ble ikke lagret',
   offTitle: 'Varsler er slått av',
   deniedMessage: 'Tillat dem i innstillingene på telefonen for å høre fra klubbene dine.',
@@ -32,6 +32,6 @@ export const notifications: typeof english = {
   promptMessage:
     'Tillat varsler, så sier Kløver fra når noe legges til i programmet, flyttes eller snart starter, og når klubben skriver til deg.',
   promptExample: 'Turneringen har startet. Følg klokka live.',
-  promptHint: 'Du kan velge hvilke under Meg.',
+  promptHint: 'Under Meg velger du hvilke varsler du vil ha.',
   openFailed: 'Kunne ikke åpne varselet',
 };

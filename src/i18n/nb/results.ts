@@ -20,7 +20,7 @@ export const results: typeof english = {
   notRanked: 'Du står ikke på denne listen.',
   noLeaderboardTitle: 'Ingen sammenlagtliste ennå',
   noLeaderboardMessage: 'Stillingen dukker opp her så snart klubben publiserer den.',
-  placements: 'Dine plasseringer',
+  placements: 'Plasseringene dine',
   noPlacements: 'Spill en turnering, så dukker plasseringen din opp her.',
   ofFieldSize: 'av {{fieldSize}}',
   placement: '{{ordinal}} plass av {{fieldSize}}',
