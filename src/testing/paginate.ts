@@ -1,8 +1,9 @@
 import type { Page } from '../lib/api/types';
 
-const PAGE_SIZE = 30;
+/** The API's default. */
+export const PAGE_SIZE = 30;
 
-/** Returns the page after the item whose ID is `cursor`, at the API's default page size. */
+/** Returns the page after the item whose ID is `cursor`. */
 export function paginate<Item extends { id: string }>(
   items: Item[],
   cursor: string | undefined,

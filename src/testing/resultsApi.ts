@@ -1,7 +1,6 @@
 import type { RankingRow, Result } from '../lib/api/types';
 import type { FakeApi } from './fakeApi';
-
-const PAGE_SIZE = 30;
+import { PAGE_SIZE } from './paginate';
 
 export const CURRENT_SEASON = '2026/27';
 

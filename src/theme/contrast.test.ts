@@ -7,40 +7,40 @@ import { getTheme, tones, type Theme } from './theme';
 type ColorPair = [text: string, background: string];
 
 /** Returns the opaque color of `overlay` drawn on `background`. */
-function composite(overlay: string, background: string): string {
+function blendColors(overlay: string, background: string): string {
   const top = colord(overlay).toRgb();
   const bottom = colord(background).toRgb();
   const blend = (channel: 'r' | 'g' | 'b') => top[channel] * top.a + bottom[channel] * (1 - top.a);
   return colord({ r: blend('r'), g: blend('g'), b: blend('b') }).toHex();
 }
 
-function combine(texts: string[], backgrounds: readonly string[]): ColorPair[] {
+function pairColors(texts: string[], backgrounds: readonly string[]): ColorPair[] {
   return texts.flatMap((text) => backgrounds.map((background): ColorPair => [text, background]));
 }
 
 function listTextPairs({ colors, gradients }: Theme): ColorPair[] {
   const gradientTexts = [colors.onGradient, colors.onGradientSecondary];
   return [
-    ...combine(
+    ...pairColors(
       [colors.textPrimary, colors.textSecondary, colors.textTertiary, colors.brand, colors.error],
       [colors.background, colors.surface, colors.surfaceVariant],
     ),
-    ...combine([colors.textPrimary, colors.textSecondary], [colors.brandContainer]),
+    ...pairColors([colors.textPrimary, colors.textSecondary], [colors.brandContainer]),
     ...Object.values(tones).map(({ text, fill }): ColorPair => [
       colors[text],
-      composite(colors[fill], colors.brandFill),
+      blendColors(colors[fill], colors.brandFill),
     ]),
-    ...combine(gradientTexts, [
+    ...pairColors(gradientTexts, [
       colors.brandFill,
-      ...gradients.brand.map((stop) => composite(colors.watermark, stop)),
-      ...gradients.live.map((stop) => composite(colors.gradientOverlay, stop)),
+      ...gradients.brand.map((stop) => blendColors(colors.watermark, stop)),
+      ...gradients.live.map((stop) => blendColors(colors.gradientOverlay, stop)),
     ]),
-    ...combine(
+    ...pairColors(
       [...gradientTexts, colors.liveAccent, colors.highlight],
       [...gradients.live, colors.liveCard],
     ),
-    ...combine([colors.onHighlight], [colors.silver, colors.bronze]),
-    ...combine([colors.white], [colors.badge]),
+    ...pairColors([colors.onHighlight], [colors.silver, colors.bronze]),
+    ...pairColors([colors.white], [colors.badge]),
   ];
 }
 

@@ -6,7 +6,7 @@ import { bergenClub, buildMembership } from '../../testing/fixtures';
 import { enterText, openTab, press, pullToRefresh } from '../../testing/interactions';
 import { buildMessage, MessageServer } from '../../testing/messageServer';
 
-const twoMemberships = () => [buildMembership(), buildMembership({ club: bergenClub })];
+const buildTwoMemberships = () => [buildMembership(), buildMembership({ club: bergenClub })];
 const getRow = () => screen.getByRole('button', { name: /Oslo Pokerklubb/ });
 
 async function launchOnList(content?: Parameters<typeof createContentApp>[0]) {
@@ -26,7 +26,7 @@ describe('The thread list', () => {
 
   it('lists the most recent conversation first', async () => {
     await launchOnList({
-      memberships: twoMemberships(),
+      memberships: buildTwoMemberships(),
       messages: [buildMessage({ threadId: 'thread-bergen', sender: 'member', body: 'Thanks' })],
     });
 
@@ -36,7 +36,7 @@ describe('The thread list', () => {
 
   it("counts every club's unread messages on the tab", async () => {
     await launchOnList({
-      memberships: twoMemberships(),
+      memberships: buildTwoMemberships(),
       messages: [
         buildMessage({ readAt: null }),
         buildMessage({ threadId: 'thread-bergen', body: 'Hei', readAt: null }),
