@@ -4,6 +4,7 @@ export const errors = {
   unknown: 'Something went wrong. Please try again.',
   noConnection: 'You need a connection for this. Check your network and try again.',
   storageFailed: "Your phone couldn't store it. Free up some space and try again.",
+  settingsFailed: "Couldn't open your phone's settings",
   codes: {
     malformed_request: "That didn't work. Update the app and try again.",
     unauthorized: "We couldn't confirm who you are. Please sign in again.",

@@ -27,7 +27,6 @@ export const notifications = {
   openSettings: 'Open settings',
   turnOn: 'Turn on notifications',
   requestFailed: "Couldn't turn on notifications",
-  settingsFailed: "Couldn't open your phone's settings",
   promptTitle: 'Never miss a tournament',
   promptMessage:
     'Allow notifications, and Kløver tells you when an event is added, moved or about to start, and when your club writes to you.',

@@ -4,6 +4,7 @@ export const errors: typeof english = {
   unknown: 'Noe gikk galt. Prøv igjen.',
   noConnection: 'Du må være på nett for å gjøre dette. Sjekk tilkoblingen og prøv igjen.',
   storageFailed: 'Telefonen fikk ikke lagret det. Frigjør litt plass og prøv igjen.',
+  settingsFailed: 'Kunne ikke åpne innstillingene',
   codes: {
     malformed_request: 'Det fungerte ikke. Oppdater appen og prøv igjen.',
     unauthorized: 'Vi fikk ikke bekreftet hvem du er. Logg inn på nytt.',

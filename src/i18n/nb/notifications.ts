@@ -27,7 +27,6 @@ export const notifications: typeof english = {
   openSettings: 'Åpne innstillinger',
   turnOn: 'Slå på varsler',
   requestFailed: 'Kunne ikke slå på varsler',
-  settingsFailed: 'Kunne ikke åpne innstillingene',
   promptTitle: 'Få med deg alt som skjer',
   promptMessage:
     'Tillat varsler, så sier Kløver fra når noe legges til i programmet, flyttes eller snart starter, og når klubben skriver til deg.',

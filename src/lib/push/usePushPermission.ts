@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAppServices, useShowNotice } from '../appContext';
+import { useOpenSettings } from '../useOpenSettings';
 import { setLocalizedChannels } from './channels';
 
 /** Returns the system's permission status, and the two actions that can change it. */
@@ -10,6 +11,7 @@ export function usePushPermission() {
   const { adapters, pushPermission } = useAppServices();
   const { status, requestPermission } = useStore(pushPermission);
   const showNotice = useShowNotice();
+  const openSettings = useOpenSettings();
 
   return {
     status,
@@ -19,10 +21,6 @@ export function usePushPermission() {
         .then(requestPermission)
         .catch(() => showNotice({ tone: 'error', title: t('notifications.requestFailed') }));
     },
-    openSettings(): void {
-      adapters.systemApps
-        .openSettings()
-        .catch(() => showNotice({ tone: 'error', title: t('notifications.settingsFailed') }));
-    },
+    openSettings,
   };
 }

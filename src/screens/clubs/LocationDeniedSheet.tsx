@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Confirmation, Sheet } from '../../components/ui';
-import { useAdapters, useShowNotice } from '../../lib/appContext';
+import { useOpenSettings } from '../../lib/useOpenSettings';
 
 export function LocationDeniedSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }) {
   const { t } = useTranslation();
-  const { systemApps } = useAdapters();
-  const showNotice = useShowNotice();
-
-  function openSettings() {
-    onClose();
-    systemApps
-      .openSettings()
-      .catch(() => showNotice({ tone: 'error', title: t('errors.unknown') }));
-  }
+  const openSettings = useOpenSettings();
 
   return (
     <Sheet isOpen={isOpen} title={t('finder.locationDeniedTitle')} onClose={onClose}>
@@ -21,7 +13,10 @@ export function LocationDeniedSheet({ isOpen, onClose }: { isOpen: boolean; onCl
         message={t('finder.locationDeniedMessage')}
         confirmLabel={t('finder.openSettings')}
         isDestructive={false}
-        onConfirm={openSettings}
+        onConfirm={() => {
+          onClose();
+          openSettings();
+        }}
         onCancel={onClose}
       />
     </Sheet>
