@@ -26,7 +26,10 @@ function buildLargestStructure(version: number) {
 }
 
 void test(`${size.stalledClientCount} clients stop reading`, async (t) => {
-  const { url, getMetric } = firstInstance;
+  const { service, url, getMetric } = firstInstance;
+  // Memory that an earlier test has left in the process would hide any growth.
+  await service.stop('SIGTERM');
+  await service.start();
   const platform = await createClub(url);
   const tournament = await platform.startTournament();
   const readers = await connectSockets(t, url, await createMembers(platform.clubId, READER_COUNT));
@@ -73,7 +76,7 @@ void test(`${size.stalledClientCount} clients stop reading`, async (t) => {
 
   await t.test("the kernel's buffers stay bounded", async (t) => {
     // What can still be read after this was held by the kernel, on either side.
-    await firstInstance.service.stop('SIGKILL');
+    await service.stop('SIGKILL');
     const bufferedBytes = Math.max(...(await Promise.all(stalledSockets.map(drainSocket))));
 
     t.diagnostic(`At most ${Math.round(bufferedBytes / 1024)} KiB were buffered for one socket.`);
