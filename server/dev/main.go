@@ -46,9 +46,6 @@ func runCommand(shouldReset bool) error {
 	if shouldReset {
 		return resetData(ctx, config)
 	}
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.HTTPAddress)
-	if err != nil {
-		return err
-	}
-	return runServer(ctx, config, listener, os.Stderr)
+	listen := func() (net.Listener, error) { return new(net.ListenConfig).Listen(ctx, "tcp", config.HTTPAddress) }
+	return runServer(ctx, config, listen, os.Stderr)
 }
