@@ -154,3 +154,16 @@ describe('a notification that only arrives', () => {
     expect(getClubSwitcher()).toHaveTextContent('Oslo PokerklubbSchedule');
   });
 });
+
+describe('a tap on a notification while a sheet is open', () => {
+  it('closes the sheet', async () => {
+    const app = createApp();
+    await app.launch();
+    await press(/Switch club/);
+
+    await emitPush(app, { target: 'thread', targetId: 'thread-bergen' });
+    await advanceTime(1000);
+
+    expect(screen.container.queryAll(({ type }) => type === 'Modal')).toHaveLength(0);
+  });
+});

@@ -6,6 +6,8 @@ import { createI18n } from '../../i18n/createI18n';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 const i18n = createI18n();
 const onClose = jest.fn();
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
@@ -27,7 +28,7 @@ const DISMISS_VELOCITY = 900;
 export interface SheetProps {
   isOpen: boolean;
   title: string;
-  /** Called for a drag down, a tap outside and Android's back button. */
+  /** Called for a drag down, a tap outside, Android's back button and a change of screen. */
   onClose(): void;
   children: ReactNode;
 }
@@ -40,7 +41,13 @@ export function Sheet(props: SheetProps) {
   const { isOpen, onClose } = props;
   const [isMounted, setIsMounted] = useState(isOpen);
   const openProgress = useSharedValue(0);
+  const isFocused = useIsFocused();
   if (isOpen && !isMounted) setIsMounted(true);
+
+  // A notification or a link can navigate at any time. iOS would keep the modal over the new screen.
+  useEffect(() => {
+    if (isOpen && !isFocused) onClose();
+  }, [isOpen, isFocused, onClose]);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, { duration: SLIDE_DURATION_MS }));
