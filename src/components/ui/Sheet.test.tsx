@@ -53,6 +53,14 @@ describe('Sheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('closes when VoiceOver activates the scrim', async () => {
+    const scrim = screen.getByLabelText('Close', { includeHiddenElements: true });
+
+    await fireEvent(scrim, 'accessibilityTap');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
   it('closes on a long drag down', async () => {
     await dragDown(200);
 

@@ -109,6 +109,8 @@ function SheetPanel({
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
+          // Without this, VoiceOver taps the center of the screen, which a tall panel covers.
+          onAccessibilityTap={onClose}
           style={styles.fill}
         />
       </Animated.View>
