@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createI18n } from '../../i18n/createI18n';
@@ -71,6 +72,14 @@ describe('Sheet', () => {
     await dragDown(20);
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('dismisses the keyboard as it opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await render(<TestSheet isOpen />);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('removes its content once it has slid out', async () => {

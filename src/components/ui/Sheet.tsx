@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -81,7 +81,10 @@ function SheetPanel({
   function revealLastField() {
     if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
+
   useRegisterSheet();
+  // An open keyboard belongs to an input that the modal now covers.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const dragGesture = usePanGesture({
     testID: 'sheet-drag',

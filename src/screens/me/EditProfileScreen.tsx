@@ -2,7 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ProfileForm, useProfileForm } from '../../components/ProfileForm';
 import { Screen } from '../../components/Screen';
@@ -26,10 +26,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const keepEditing = () => setBlockedAction(null);
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
 
   // Going back waits for the render in which `isSaved` has lifted the block.
   useEffect(() => {

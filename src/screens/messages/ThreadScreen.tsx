@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MembershipGate } from '../../components/MembershipGate';
@@ -21,11 +21,6 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const membership = useMembership(route.params.clubId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  function openMenu() {
-    void KeyboardController.dismiss();
-    setIsMenuOpen(true);
-  }
-
   return (
     <ThemeProvider brandColor={membership?.club.brandColor ?? null}>
       <Screen>
@@ -43,7 +38,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
                 <IconButton
                   icon="ellipsis-horizontal"
                   label={t('messages.menu')}
-                  onPress={openMenu}
+                  onPress={() => setIsMenuOpen(true)}
                 />
               )
             }
