@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useAppServices } from '../lib/appContext';
 import { shadows, spacing } from '../theme';
-import { Card, IconTile, Text, useAnnouncement } from './ui';
+import { Card, IconTile, Text, useAnnouncement, useIsAnySheetShown } from './ui';
 
 const DISPLAY_DURATION_MS = { success: 3500, error: 8000 };
 
@@ -15,20 +15,22 @@ export function NoticeHost() {
   const insets = useSafeAreaInsets();
   const { notices, dismissNotice } = useStore(useAppServices().notices);
   const [notice] = notices;
+  // A sheet is a native modal, which covers the notice.
+  const isCovered = useIsAnySheetShown();
 
   useAnnouncement(notice && [notice.title, notice.message].join('. '));
   useEffect(() => {
-    if (!notice) return;
+    if (!notice || isCovered) return;
     const timer = setTimeout(dismissNotice, DISPLAY_DURATION_MS[notice.tone]);
     return () => clearTimeout(timer);
-  }, [notice, dismissNotice]);
+  }, [notice, isCovered, dismissNotice]);
 
   if (!notice) return null;
   return (
     <Animated.View
       role="alert"
       entering={FadeInUp}
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      style={[styles.host, { top: insets.top, left: insets.left, right: insets.right }]}
     >
       <Card onPress={dismissNotice} style={styles.card}>
         <IconTile
@@ -49,7 +51,7 @@ export function NoticeHost() {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.md, right: spacing.md },
+  host: { position: 'absolute', marginTop: spacing.sm, marginHorizontal: spacing.md },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

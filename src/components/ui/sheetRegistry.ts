@@ -11,7 +11,7 @@ export function useRegisterSheet(): void {
   }, []);
 }
 
-/** For a sheet that opens by itself, and must not do so over another. */
+/** For whatever must wait until no sheet covers the screen. */
 export function useIsAnySheetShown(): boolean {
   return useSheetCount((count) => count > 0);
 }

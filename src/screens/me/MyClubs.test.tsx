@@ -118,6 +118,7 @@ describe('Leaving a club', () => {
     await launchOnConfirmation();
 
     await press('Leave club');
+    await advanceTime(SHEET_CLOSE_MS);
     await advanceTime(5000);
 
     expect(queryBergenRow()).toBeNull();
