@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useLocales, type Locale } from 'expo-localization';
 
+import { createPreferencesStore } from './lib/preferences';
 import { press } from './testing/interactions';
 import { TestApp } from './testing/testApp';
 
@@ -19,6 +20,15 @@ describe('App', () => {
     await new TestApp().launch();
 
     expect(screen.getByRole('heading', { name: 'Program' })).toBeOnTheScreen();
+  });
+
+  it('applies the stored appearance to native views', async () => {
+    const app = new TestApp();
+    createPreferencesStore(app.adapters.storage).setState({ appearance: 'dark' });
+
+    await app.launch();
+
+    expect(app.adapters.display.setAppearance).toHaveBeenLastCalledWith('dark');
   });
 
   it('recovers from a rendering error through Retry', async () => {

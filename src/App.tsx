@@ -66,9 +66,10 @@ function useStartup(services: AppServices): boolean {
   return isReady;
 }
 
-function useAppearance({ preferences }: AppServices): ColorScheme {
+function useAppearance({ preferences, adapters }: AppServices): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useStore(preferences, (state) => state.appearance);
+  useLayoutEffect(() => adapters.display.setAppearance(appearance), [adapters, appearance]);
   return appearance === 'system' ? systemScheme : appearance;
 }
 

@@ -6,4 +6,5 @@ export const fakeDisplay: Display = {
   restoreBrightness: async () => logFakeCall('display.restoreBrightness'),
   setKeepAwake: async (isEnabled) => logFakeCall('display.setKeepAwake', isEnabled),
   lockOrientation: async (orientation) => logFakeCall('display.lockOrientation', orientation),
+  setAppearance: (appearance) => logFakeCall('display.setAppearance', appearance),
 };

@@ -126,6 +126,8 @@ export interface Display {
   restoreBrightness(): Promise<void>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   lockOrientation(orientation: 'portrait' | 'landscape'): Promise<void>;
+  /** Sets the scheme of what the system draws: dialogs, switches, menus and scroll indicators. */
+  setAppearance(appearance: 'light' | 'dark' | 'system'): void;
 }
 
 export interface Haptics {

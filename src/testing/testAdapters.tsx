@@ -68,6 +68,7 @@ export function createTestDevice() {
       restoreBrightness: mockAction(),
       setKeepAwake: mockAction(),
       lockOrientation: mockAction(),
+      setAppearance: jest.fn(),
     },
     haptics: { playTap: jest.fn(), playAlert: jest.fn() },
     systemApps: {

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync } from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createDisplay } from './display';
 
@@ -81,4 +81,15 @@ test.each([
   await createDisplay().lockOrientation(orientation);
 
   expect(lockAsync).toHaveBeenLastCalledWith(expectedLock);
+});
+
+test.each([
+  { appearance: 'dark', expected: 'dark' },
+  { appearance: 'system', expected: 'auto' },
+] as const)('sets the native scheme for $appearance to $expected', ({ appearance, expected }) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  createDisplay().setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

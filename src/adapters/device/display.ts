@@ -1,7 +1,7 @@
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { Display } from '../types';
 import { createSerialQueue } from './serialQueue';
@@ -37,5 +37,8 @@ export function createDisplay(): Display {
       lockAsync(
         orientation === 'landscape' ? OrientationLock.LANDSCAPE : OrientationLock.PORTRAIT_UP,
       ),
+
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
   };
 }
