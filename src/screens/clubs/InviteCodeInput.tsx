@@ -56,7 +56,6 @@ export function InviteCodeInput({ value, isInvalid, onChange, onSubmit }: Props)
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        caretHidden
         keyboardAppearance={scheme}
         keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
         returnKeyType="go"
@@ -81,6 +80,14 @@ const useStyles = createStyles(({ colors }) => ({
   secondHalf: { marginLeft: spacing.sm },
   activeBox: { borderColor: colors.brand, backgroundColor: colors.brandContainer },
   invalidBox: { borderColor: colors.error },
-  // iOS sends no touches to a view with an opacity under 0.01.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    // This also hides the caret. With `caretHidden`, Android would offer no Paste on a long press.
+    // iOS sends no touches to a view with an opacity under 0.01.
+    opacity: 0.02,
+    color: colors.transparent,
+    // The text ends inside the first box, so that a tap puts the caret after the last character.
+    fontSize: 1,
+  },
 }));
