@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../components/ui';
 import { useSelectedMembership } from '../lib/queries/memberships';
@@ -18,6 +18,8 @@ const TAB_ICONS = {
 } as const satisfies Record<TabName, IconName>;
 
 const MAX_BADGE_COUNT = 99;
+/** The top of iOS's bottom inset is empty. Android's navigation bar fills all of its inset. */
+const BOTTOM_INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 
 /** The bottom tab bar. It is dark under the live clock in both schemes. */
 export function TabBar(props: BottomTabBarProps) {
@@ -38,7 +40,7 @@ function TabRow({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - BOTTOM_INSET_OVERLAP, 0) }]}
     >
       {state.routes.map((route, index) => (
         <Tab
