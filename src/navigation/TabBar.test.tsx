@@ -22,4 +22,10 @@ describe('TabBar', () => {
 
     expect(tabBar).toHaveStyle({ paddingBottom: isIos ? 40 : 48 });
   });
+
+  it('names the role in the value where the platform has no tab role', () => {
+    const { accessibilityValue } = screen.getByRole('tab', { name: 'Live' }).props;
+
+    expect(accessibilityValue).toEqual({ text: isIos ? 'tab, 2 of 5' : undefined });
+  });
 });

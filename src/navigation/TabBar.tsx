@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, View, type AccessibilityProps } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '../components/ui';
+import { Icon, Text, Touchable, useTabProps, type IconName } from '../components/ui';
 import { useSelectedMembership } from '../lib/queries/memberships';
 import type { TabParamList } from '../lib/routes';
 import { createStyles, radii, spacing, ThemeProvider } from '../theme';
@@ -37,6 +37,7 @@ export function TabBar(props: BottomTabBarProps) {
 
 function TabRow({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const getTabProps = useTabProps(state.routes.length, state.index);
   return (
     <View
       role="tablist"
@@ -47,6 +48,7 @@ function TabRow({ state, descriptors, navigation, insets }: BottomTabBarProps) {
           key={route.key}
           name={route.name as TabName}
           isSelected={index === state.index}
+          accessibilityProps={getTabProps(index)}
           badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
           onPress={() => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -61,11 +63,12 @@ function TabRow({ state, descriptors, navigation, insets }: BottomTabBarProps) {
 interface TabProps {
   name: TabName;
   isSelected: boolean;
+  accessibilityProps: AccessibilityProps;
   badgeCount: number;
   onPress: () => void;
 }
 
-function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
+function Tab({ name, isSelected, accessibilityProps, badgeCount, onPress }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
@@ -73,8 +76,10 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
 
   return (
     <Touchable
-      role="tab"
-      aria-selected={isSelected}
+      {...accessibilityProps}
+      // The label does not scale, so iOS enlarges it on a long press at accessibility text sizes.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       aria-label={badgeCount > 0 ? t('common.tabWithUnread', { label, count: badgeCount }) : label}
       onPress={onPress}
       style={styles.tab}

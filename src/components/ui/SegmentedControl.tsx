@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { createStyles, radii, shadows, spacing } from '../../theme';
 import { Text } from './Text';
+import { useTabProps } from './useTabProps';
 
 const SLIDE_SPRING = { duration: 280, dampingRatio: 0.9 };
 
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const getTabProps = useTabProps(options.length, selectedIndex);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(`${selectedIndex * 100}%` as const, SLIDE_SPRING) }],
   }));
@@ -39,8 +41,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option, index) => (
         <Pressable
           key={option.value}
-          role="tab"
-          aria-selected={index === selectedIndex}
+          {...getTabProps(index)}
           onPress={() => onChange(option.value)}
           style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
         >

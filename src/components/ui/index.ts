@@ -27,4 +27,5 @@ export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useIsTextLarge } from './useIsTextLarge';
+export { useTabProps } from './useTabProps';
 export { Watermark } from './Watermark';

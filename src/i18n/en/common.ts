@@ -15,6 +15,7 @@ export const common = {
   yesterday: 'Yesterday',
   playerCode: 'My player code',
   tabs: { Schedule: 'Schedule', Live: 'Live', News: 'News', Messages: 'Messages', Me: 'Me' },
+  tabPosition: 'tab, {{number}} of {{tabCount}}',
   tabWithUnread: '{{label}}, {{count}} unread',
   offline: 'Offline',
   refreshFailed: "Couldn't update",

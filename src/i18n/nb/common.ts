@@ -17,6 +17,7 @@ export const common: typeof english = {
   yesterday: 'I går',
   playerCode: 'Min spillerkode',
   tabs: { Schedule: 'Program', Live: 'Live', News: 'Nyheter', Messages: 'Meldinger', Me: 'Meg' },
+  tabPosition: 'fane, {{number}} av {{tabCount}}',
   tabWithUnread: '{{label}}, {{count}} ulest',
   offline: 'Frakoblet',
   refreshFailed: 'Kunne ikke oppdatere',
