@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { NotificationCenter } from './notificationCenter';
@@ -18,7 +22,7 @@ export function NotificationBanner({ center }: { center: NotificationCenter }) {
 
   if (!notification) return null;
   return (
-    <SafeAreaProvider style={styles.overlay}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.overlay}>
       <SafeAreaView edges={['top']}>
         <Pressable
           role="button"
@@ -35,7 +39,8 @@ export function NotificationBanner({ center }: { center: NotificationCenter }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // On Android, SafeAreaProvider ignores `pointerEvents`, so it must cover only the banner.
+  overlay: { position: 'absolute', top: 0, right: 0, left: 0 },
   banner: {
     margin: 8,
     paddingHorizontal: 16,
