@@ -42,7 +42,12 @@ export function MemberStack() {
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="JoinClub" component={JoinClubScreen} />
-          <Stack.Screen name="ClubFinder" component={ClubFinderScreen} />
+          <Stack.Screen
+            name="ClubFinder"
+            component={ClubFinderScreen}
+            // From iOS 26, a swipe anywhere goes back by default, which competes with panning the map.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Preferences" component={PreferencesScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
