@@ -91,6 +91,8 @@ export class MemberSession {
       serverTime: this.serverTime,
       onEvent: (event) => applySocketEvent(this, event),
       onOpen: () => {
+        // iOS does not report a network that returns while the app is in the background.
+        this.connectivity.setHasNetwork(true);
         this.connectivity.setServerReachable(true);
         this.synchronize();
       },

@@ -129,6 +129,18 @@ describe('the socket', () => {
     expect(app.socketServer.sockets.map(({ state }) => state)).toEqual(['closed']);
   });
 
+  it('ends the offline state when it opens, although the phone reported no network', async () => {
+    const app = await launchSignedIn();
+    await app.goOffline();
+    await app.setAppState('background');
+    app.api.isReachable = true;
+
+    await app.setAppState('active');
+    await app.connect();
+
+    expect(screen.queryByText('Offline')).toBeNull();
+  });
+
   it('refetches what it missed when it reopens in the foreground', async () => {
     const app = await launchSignedIn();
     await app.connect();
