@@ -8,7 +8,12 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-busy'> {
+type ControlProps = Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-busy' | 'accessibilityHint' | 'disabled'
+>;
+
+export interface ListRowProps extends ControlProps {
   title: string;
   subtitle?: string;
   /** Left out when the text is large, which needs the width. */
@@ -31,7 +36,7 @@ export function ListRow({
   isDestructive = false,
   iconTone = isDestructive ? 'error' : 'brand',
   onPress,
-  ...accessibilityProps
+  ...controlProps
 }: ListRowProps) {
   const hasIcon = !useIsTextLarge() && icon !== undefined;
   const content = (
@@ -53,7 +58,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable {...accessibilityProps} pressedScale={0.98} onPress={onPress} style={styles.row}>
+    <Touchable {...controlProps} pressedScale={0.98} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

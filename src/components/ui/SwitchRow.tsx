@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -9,21 +9,30 @@ interface Props extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   onChange(value: boolean): void;
 }
 
+/** The whole row is the control. A native switch is under 48 pt high, and ignores `aria-label`. */
 export function SwitchRow({ value, isDisabled = false, onChange, ...rowProps }: Props) {
   const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          thumbColor={colors.white}
-          trackColor={{ false: colors.textTertiary, true: colors.brand }}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            disabled={isDisabled}
+            thumbColor={colors.white}
+            trackColor={{ false: colors.textTertiary, true: colors.brand }}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

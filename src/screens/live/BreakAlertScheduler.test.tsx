@@ -1,24 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildClock, getEveningTime } from '../../testing/clockFixtures';
 import { buildMembership, NOW } from '../../testing/fixtures';
 import { openTab, press } from '../../testing/interactions';
 import { buildClockUpdate, buildRunningTournament, openLive } from '../../testing/liveApp';
 import { serveSchedule } from '../../testing/scheduleApi';
-import { advanceTime, TestApp } from '../../testing/testApp';
+import { TestApp } from '../../testing/testApp';
 
-// Testing Library finds only iOS's switch by its role.
 const SWITCH_LABEL = 'Alert me before the break ends';
 
-async function setAlertEnabled(isEnabled: boolean): Promise<void> {
-  await fireEvent(screen.getByLabelText(SWITCH_LABEL), 'valueChange', isEnabled);
-  await advanceTime(0);
+function toggleAlert(): Promise<void> {
+  return press(SWITCH_LABEL, 'switch');
 }
 
 async function openLiveWithAlert(app = new TestApp()): Promise<TestApp> {
   await openLive([buildRunningTournament()], app);
-  await setAlertEnabled(true);
+  await toggleAlert();
   return app;
 }
 
@@ -53,7 +50,7 @@ it('can be turned on with no signal', async () => {
   const app = await openLive();
   await app.goOffline();
 
-  await setAlertEnabled(true);
+  await toggleAlert();
 
   expect(getScheduledTimes(app)).toEqual([getEveningTime('21:18')]);
 });
@@ -98,7 +95,7 @@ describe('cancels the notifications', () => {
   it('when the member turns the alert off', async () => {
     const app = await openLiveWithAlert();
 
-    await setAlertEnabled(false);
+    await toggleAlert();
 
     expect(getScheduled(app)).toEqual([]);
   });
@@ -129,10 +126,7 @@ it('stays off and links to the settings when notifications are denied', async ()
 
   await press(/Notifications are off/);
 
-  expect(screen.getByLabelText(SWITCH_LABEL)).toHaveProp(
-    Platform.OS === 'ios' ? 'value' : 'on',
-    false,
-  );
+  expect(screen.getByRole('switch', { name: SWITCH_LABEL })).not.toBeChecked();
   expect(app.adapters.systemApps.openSettings).toHaveBeenCalled();
 });
 

@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { press } from '../../../testing/interactions';
 import { advanceTime, TestApp } from '../../../testing/testApp';
@@ -20,20 +19,7 @@ async function openSettings(app = new TestApp()) {
 }
 
 function getSwitch(name: string) {
-  return screen.getByLabelText(name);
-}
-
-/** Testing Library's role queries and matchers know only iOS's switch. */
-function getSwitchState(name: string) {
-  const { value, disabled, on, enabled } = getSwitch(name).props as Record<string, boolean>;
-  return Platform.OS === 'ios'
-    ? { isOn: value, isEnabled: !disabled }
-    : { isOn: on, isEnabled: enabled };
-}
-
-async function setSwitch(name: string, value: boolean) {
-  await fireEvent(getSwitch(name), 'valueChange', value);
-  await advanceTime(0);
+  return screen.getByRole('switch', { name });
 }
 
 describe('notification settings', () => {
@@ -42,37 +28,37 @@ describe('notification settings', () => {
 
     await openSettings(new TestApp({ notificationPreferences }));
 
-    expect(getSwitchState('Schedule and results').isOn).toBe(true);
-    expect(getSwitchState('Live').isOn).toBe(false);
-    expect(getSwitchState('News').isOn).toBe(true);
-    expect(getSwitchState('Messages').isOn).toBe(false);
+    expect(getSwitch('Schedule and results')).toBeChecked();
+    expect(getSwitch('Live')).not.toBeChecked();
+    expect(getSwitch('News')).toBeChecked();
+    expect(getSwitch('Messages')).not.toBeChecked();
   });
 
   it('shows a change before the server answers', async () => {
     await openSettings();
 
-    await setSwitch('News', false);
+    await press('News', 'switch');
 
-    expect(getSwitchState('News').isOn).toBe(false);
+    expect(getSwitch('News')).not.toBeChecked();
   });
 
   it('keeps a saved change through a start with no network', async () => {
     const app = await openSettings();
-    await setSwitch('News', false);
+    await press('News', 'switch');
     await advanceTime(RESPONSE_DELAY_MS);
 
     await app.restart({ isOffline: true });
     await press('Me', 'tab');
     await press('Notifications');
 
-    expect(getSwitchState('News').isOn).toBe(false);
+    expect(getSwitch('News')).not.toBeChecked();
   });
 
   it('saves both of two changes that are made before the first answer', async () => {
     const app = await openSettings();
 
-    await setSwitch('News', false);
-    await setSwitch('Live', false);
+    await press('News', 'switch');
+    await press('Live', 'switch');
     await advanceTime(2 * RESPONSE_DELAY_MS);
 
     expect(app.me.notificationPreferences).toEqual({
@@ -87,9 +73,9 @@ describe('notification settings', () => {
     const app = await openSettings();
     app.api.refuse('put', PREFERENCES_PATH, 503, 'unavailable');
 
-    await setSwitch('News', false);
+    await press('News', 'switch');
 
-    expect(getSwitchState('News').isOn).toBe(true);
+    expect(getSwitch('News')).toBeChecked();
     expect(screen.getByText("Your choice wasn't saved")).toBeOnTheScreen();
     expect(screen.getByText(/unavailable right now/)).toBeOnTheScreen();
   });
@@ -99,7 +85,7 @@ describe('notification settings', () => {
 
     await app.goOffline();
 
-    expect(getSwitchState('News').isEnabled).toBe(false);
+    expect(getSwitch('News')).toBeDisabled();
     expect(screen.getByText('You need a connection to change these.')).toBeOnTheScreen();
   });
 
