@@ -18,7 +18,8 @@ export function PageLoader({ pagination }: { pagination: PaginationState }) {
   if (pagination.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         color={colors.brand}
         style={styles.spinner}
       />

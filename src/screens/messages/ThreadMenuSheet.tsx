@@ -59,11 +59,8 @@ function MenuRows({
         icon={action === 'mute' ? 'notifications-off-outline' : 'notifications-outline'}
         title={t(`messages.${action}`)}
         subtitle={t(`messages.${action}Hint`)}
-        trailing={
-          setMuted.isPending && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
-          )
-        }
+        aria-busy={setMuted.isPending}
+        trailing={setMuted.isPending && <ActivityIndicator color={colors.brand} />}
         onPress={() => setMuted.mutate(action === 'mute', { onSuccess: onClose })}
       />
       <InlineError message={setMuted.error && getErrorMessage(t, setMuted.error)} />

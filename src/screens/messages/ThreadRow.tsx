@@ -72,12 +72,18 @@ export function ThreadRow({ summary }: { summary: ThreadSummary }) {
             {formatPreview()}
           </Text>
           {messagesMuted && (
-            <View role="img" aria-label={t('messages.mutedTitle')}>
+            <View
+              // Native layout removes a plain view, and its label with it.
+              collapsable={false}
+              role="img"
+              aria-label={t('messages.mutedTitle')}
+            >
               <Icon name="notifications-off-outline" size={18} />
             </View>
           )}
           {isUnread && (
             <View
+              collapsable={false}
               role="img"
               aria-label={t('messages.unreadCount', { count: unreadCount })}
               style={styles.badge}

@@ -61,6 +61,8 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
           </View>
           {!isCancelled && (
             <View
+              // Native layout removes a plain view, and its label with it.
+              collapsable={false}
               role="img"
               aria-label={t('schedule.attendeeCount', { count: attendeeCount })}
               style={styles.count}
