@@ -75,7 +75,7 @@ export function RunningTournamentCard({ tournament, onPress }: Props) {
         <Text
           variant="cardTitle"
           color="onGradient"
-          numberOfLines={2}
+          numberOfLines={isRow ? 2 : undefined}
           style={isRow && styles.title}
         >
           {tournament.title}

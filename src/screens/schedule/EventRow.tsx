@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Icon, Text } from '../../components/ui';
+import { Card, Chip, Icon, Text, useIsTextLarge } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { ScheduleEvent } from '../../lib/queries/schedule';
 import { useQueueEntries, useSession } from '../../lib/session/sessionContext';
@@ -17,6 +17,7 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
   const { formatTime, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const { serverTime } = useSession();
+  const maxLineCount = useIsTextLarge() ? undefined : 2;
   const { isAttending, isPending, attendeeCount } = applyPendingAttendance(
     event,
     useQueueEntries((write) => write.kind === 'attendance' && write.eventId === event.id),
@@ -43,12 +44,12 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
         <Text
           variant="cardTitle"
           color={isCancelled ? 'textTertiary' : 'textPrimary'}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
           style={isCancelled && styles.struck}
         >
           {title}
         </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={2}>
+        <Text variant="caption" color="textTertiary" numberOfLines={maxLineCount}>
           {subtitle}
         </Text>
         <View style={styles.footer}>
