@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,17 +8,17 @@ import { createI18n } from '../../i18n/createI18n';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
-
 const i18n = createI18n();
 const onClose = jest.fn();
 
 function TestSheet({ isOpen }: { isOpen: boolean }) {
   return (
     <I18nextProvider i18n={i18n}>
-      <Sheet isOpen={isOpen} title="Title" onClose={onClose}>
-        <Text>Content</Text>
-      </Sheet>
+      <NavigationContainer>
+        <Sheet isOpen={isOpen} title="Title" onClose={onClose}>
+          <Text>Content</Text>
+        </Sheet>
+      </NavigationContainer>
     </I18nextProvider>
   );
 }

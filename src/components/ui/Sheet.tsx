@@ -34,8 +34,8 @@ export interface SheetProps {
 }
 
 /**
- * A bottom sheet. iOS presents one modal at a time, so a flow of several steps changes the content
- * of one sheet instead of opening a second.
+ * A bottom sheet, for use inside a navigator. iOS presents one modal at a time, so a flow of several
+ * steps changes the content of one sheet instead of opening a second.
  */
 export function Sheet(props: SheetProps) {
   const { isOpen, onClose } = props;

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -48,7 +49,7 @@ describe.each([
     return (
       <I18nextProvider i18n={i18n}>
         <ReducedMotionConfig mode={isReduced ? ReduceMotion.Always : ReduceMotion.Never} />
-        {children}
+        <NavigationContainer>{children}</NavigationContainer>
       </I18nextProvider>
     );
   }
