@@ -5,8 +5,10 @@ import type { PaginationState } from '../lib/queries/queryState';
 import { spacing, useTheme } from '../theme';
 import { Button, Text } from './ui';
 
+/** For a list's `onEndReached`. After a failure, only the Retry of `PageLoader` loads the page. */
 export function loadNextPage(pagination: PaginationState): void {
-  if (pagination.hasNextPage && !pagination.isFetching) void pagination.fetchNextPage();
+  const { hasNextPage, isFetching, isFetchNextPageError } = pagination;
+  if (hasNextPage && !isFetching && !isFetchNextPageError) void pagination.fetchNextPage();
 }
 
 /** The end of a list that has more pages: a spinner, or a button for when scrolling loaded none. */

@@ -27,10 +27,7 @@ export function PagedList<Item>({ pagination, onRefresh, ...listProps }: Props<I
       ListFooterComponent={pagination && <PageLoader pagination={pagination} />}
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
-      // After a failure, only the footer's Retry loads the page.
-      onEndReached={() =>
-        pagination && !pagination.isFetchNextPageError && loadNextPage(pagination)
-      }
+      onEndReached={() => pagination && loadNextPage(pagination)}
       {...listProps}
     />
   );

@@ -75,8 +75,7 @@ export function MessageList({ ref, clubName, messages, pagination }: Props) {
         onScroll={({ nativeEvent }) =>
           setIsAtLatest(nativeEvent.contentOffset.y <= MAX_FOLLOW_OFFSET)
         }
-        // After a failure, only the footer's Retry loads the page.
-        onEndReached={() => !pagination.isFetchNextPageError && loadNextPage(pagination)}
+        onEndReached={() => loadNextPage(pagination)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         // Android draws the indicator of an inverted list on the left edge.
