@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
-import { RunningTournamentCard } from '../../components/RunningTournamentCard';
 import { Button, SectionLabel, StateMessage } from '../../components/ui';
 import { useFormatters } from '../../i18n/format';
 import type { EventType } from '../../lib/api/types';
@@ -16,6 +15,7 @@ import { useSession } from '../../lib/session/sessionContext';
 import { spacing } from '../../theme';
 import { EarlierToggle } from './EarlierToggle';
 import { EventRow } from './EventRow';
+import { RunningTournamentCard } from './RunningTournamentCard';
 import { buildScheduleItems, type ScheduleItem } from './scheduleItems';
 
 interface Props {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { Tournament } from '../lib/api/types';
-import { findPlayingLevel, type ClockPosition } from '../lib/live/clock';
-import { createStyles, radii, shadows, spacing } from '../theme';
-import { Countdown } from './Countdown';
-import { Icon, Text, Touchable, type IconName } from './ui';
-import { useClockPosition, useIsClockConnected } from './useClockPosition';
-import { useLevelText } from './useLevelText';
+import { Countdown } from '../../components/Countdown';
+import { Icon, Text, Touchable, type IconName } from '../../components/ui';
+import { useClockPosition, useIsClockConnected } from '../../components/useClockPosition';
+import { useLevelText } from '../../components/useLevelText';
+import type { Tournament } from '../../lib/api/types';
+import { findPlayingLevel, type ClockPosition } from '../../lib/live/clock';
+import { createStyles, radii, shadows, spacing } from '../../theme';
 
 const COUNTDOWN_MAX_WIDTH = 100;
 

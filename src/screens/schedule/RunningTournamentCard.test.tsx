@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ClockState } from '../lib/api/types';
-import { buildClock } from '../testing/clockFixtures';
-import { NOW } from '../testing/fixtures';
-import { buildRunningTournament, runningClock } from '../testing/liveApp';
-import { serveSchedule } from '../testing/scheduleApi';
-import { advanceTime, TestApp } from '../testing/testApp';
+import type { ClockState } from '../../lib/api/types';
+import { buildClock } from '../../testing/clockFixtures';
+import { NOW } from '../../testing/fixtures';
+import { buildRunningTournament, runningClock } from '../../testing/liveApp';
+import { serveSchedule } from '../../testing/scheduleApi';
+import { advanceTime, TestApp } from '../../testing/testApp';
 
 async function launchWithClock(clock: ClockState | null): Promise<TestApp> {
   const app = new TestApp();
