@@ -80,7 +80,9 @@ function Tab({ name, isSelected, accessibilityProps, badgeCount, onPress }: TabP
       // The label does not scale, so iOS enlarges it on a long press at accessibility text sizes.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      aria-label={badgeCount > 0 ? t('common.tabWithUnread', { label, count: badgeCount }) : label}
+      aria-label={
+        badgeCount > 0 ? `${label}, ${t('messages.unreadCount', { count: badgeCount })}` : label
+      }
       onPress={onPress}
       style={styles.tab}
     >

@@ -7,6 +7,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   notNow: 'Not now',
+  openSettings: 'Open settings',
   pending: 'Pending',
   retry: 'Retry',
   save: 'Save',
@@ -16,7 +17,6 @@ export const common = {
   playerCode: 'My player code',
   tabs: { Schedule: 'Schedule', Live: 'Live', News: 'News', Messages: 'Messages', Me: 'Me' },
   tabPosition: 'tab, {{number}} of {{tabCount}}',
-  tabWithUnread: '{{label}}, {{count}} unread',
   offline: 'Offline',
   refreshFailed: "Couldn't update",
   lastUpdated: 'last updated {{time}}',
@@ -39,7 +39,6 @@ export const common = {
   datePatterns: {
     weekday: 'EEEE',
     shortWeekday: 'EEE',
-    shortMonth: 'MMM',
     monthYear: 'MMMM yyyy',
     shortDayMonth: 'd MMM',
     dayMonth: 'd MMMM',

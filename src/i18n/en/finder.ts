@@ -14,7 +14,6 @@ export const finder = {
   locationDeniedTitle: 'Location is off',
   locationDeniedMessage:
     'Allow location for Kløver in Settings to see the nearest clubs first. You can find and apply to every club without it.',
-  openSettings: 'Open settings',
   positionFailed: "Couldn't find your position",
   positionFailedHint: 'Check that location services are on.',
   apply: 'Apply',

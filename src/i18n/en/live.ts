@@ -40,7 +40,6 @@ export const live = {
     label: 'Alert me before the break ends',
     hint: 'Also works with no signal',
     denied: 'Notifications are off for Kløver',
-    openSettings: 'Open settings',
     failed: "Couldn't set the break alert",
   },
 };

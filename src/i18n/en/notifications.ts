@@ -24,7 +24,6 @@ export const notifications = {
   offTitle: 'Notifications are off',
   deniedMessage: "Allow them in your phone's settings to hear from your clubs.",
   undeterminedMessage: 'Turn them on to hear from your clubs.',
-  openSettings: 'Open settings',
   turnOn: 'Turn on notifications',
   requestFailed: "Couldn't turn on notifications",
   promptTitle: 'Never miss a tournament',

@@ -9,6 +9,7 @@ export const common: typeof english = {
   done: 'Ferdig',
   loading: 'Laster',
   notNow: 'Ikke nå',
+  openSettings: 'Åpne innstillinger',
   pending: 'Venter',
   retry: 'Prøv igjen',
   save: 'Lagre',
@@ -18,7 +19,6 @@ export const common: typeof english = {
   playerCode: 'Min spillerkode',
   tabs: { Schedule: 'Program', Live: 'Live', News: 'Nyheter', Messages: 'Meldinger', Me: 'Meg' },
   tabPosition: 'fane, {{number}} av {{tabCount}}',
-  tabWithUnread: '{{label}}, {{count}} ulest',
   offline: 'Frakoblet',
   refreshFailed: 'Kunne ikke oppdatere',
   lastUpdated: 'sist oppdatert {{time}}',
@@ -41,7 +41,6 @@ export const common: typeof english = {
   datePatterns: {
     weekday: 'EEEE',
     shortWeekday: 'EEE',
-    shortMonth: 'MMM',
     monthYear: 'MMMM yyyy',
     shortDayMonth: 'd. MMM',
     dayMonth: 'd. MMMM',

@@ -16,7 +16,6 @@ export const finder: typeof english = {
   locationDeniedTitle: 'Posisjon er slått av',
   locationDeniedMessage:
     'Gi Kløver tilgang til posisjon i Innstillinger for å se de nærmeste klubbene først. Du kan finne og søke hos alle klubbene også uten posisjon.',
-  openSettings: 'Åpne innstillinger',
   positionFailed: 'Fant ikke posisjonen din',
   positionFailedHint: 'Sjekk at stedstjenester er slått på.',
   apply: 'Søk om medlemskap',

@@ -42,7 +42,6 @@ export const live: typeof english = {
     label: 'Varsle meg før pausen er over',
     hint: 'Virker også uten dekning',
     denied: 'Varsler er slått av for Kløver',
-    openSettings: 'Åpne innstillinger',
     failed: 'Kunne ikke sette pausevarselet',
   },
 };

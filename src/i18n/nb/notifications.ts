@@ -24,7 +24,6 @@ export const notifications: typeof english = {
   offTitle: 'Varsler er slått av',
   deniedMessage: 'Tillat dem i innstillingene på telefonen for å høre fra klubbene dine.',
   undeterminedMessage: 'Slå dem på for å høre fra klubbene dine.',
-  openSettings: 'Åpne innstillinger',
   turnOn: 'Slå på varsler',
   requestFailed: 'Kunne ikke slå på varsler',
   promptTitle: 'Få med deg alt som skjer',

@@ -11,7 +11,7 @@ export function LocationDeniedSheet({ isOpen, onClose }: { isOpen: boolean; onCl
     <Sheet isOpen={isOpen} title={t('finder.locationDeniedTitle')} onClose={onClose}>
       <Confirmation
         message={t('finder.locationDeniedMessage')}
-        confirmLabel={t('finder.openSettings')}
+        confirmLabel={t('common.openSettings')}
         isDestructive={false}
         onConfirm={() => {
           onClose();

@@ -47,7 +47,7 @@ export function BreakAlertSwitch({ tournament }: { tournament: Tournament }) {
         <ListRow
           icon="notifications-off-outline"
           title={t('live.breakAlert.denied')}
-          subtitle={t('live.breakAlert.openSettings')}
+          subtitle={t('common.openSettings')}
           onPress={openSettings}
         />
       )}

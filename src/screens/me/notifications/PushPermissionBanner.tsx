@@ -29,7 +29,7 @@ export function PushPermissionBanner() {
         </Text>
         <View style={styles.action}>
           <Text variant="caption" weight="bold" color="warning" style={styles.actionLabel}>
-            {t(isDenied ? 'notifications.openSettings' : 'notifications.turnOn')}
+            {t(isDenied ? 'common.openSettings' : 'notifications.turnOn')}
           </Text>
           <Icon name={isDenied ? 'open-outline' : 'arrow-forward'} size={15} color="warning" />
         </View>
