@@ -9,7 +9,7 @@ import { useQueueEntries, useSession } from '../../lib/session/sessionContext';
 import { applyPendingAttendance } from '../../lib/write-queue/applyPending';
 import { spacing } from '../../theme';
 import { DateTile } from './DateTile';
-import { isPast, isTournament } from './eventRules';
+import { getEventTitle, isPast, isTournament } from './eventRules';
 import { StatusChip } from './StatusChip';
 
 export function EventRow({ event }: { event: ScheduleEvent }) {
@@ -26,7 +26,7 @@ export function EventRow({ event }: { event: ScheduleEvent }) {
   const isCancelled = status === 'cancelled';
   const isActive = !isCancelled && !isPast(event, serverTime.now());
 
-  const title = isTournament(event) ? event.title : t('schedule.eventTitles.cash');
+  const title = getEventTitle(t, event);
   const endTime =
     !isTournament(event) && event.endsAt !== null ? `–${formatTime(event.endsAt)}` : '';
   const format = isTournament(event) ? event.structureName : event.games.join(', ');

@@ -5,7 +5,7 @@ import type { Club } from '../../lib/api/types';
 import { useAdapters, useShowNotice } from '../../lib/appContext';
 import type { ScheduleEvent } from '../../lib/queries/schedule';
 import { useSession } from '../../lib/session/sessionContext';
-import { isInProgress, isPast, isTournament } from './eventRules';
+import { getEventTitle, isInProgress, isPast, isTournament } from './eventRules';
 
 /** The length of a calendar entry for an event with neither levels nor an end time. */
 const DEFAULT_DURATION_MS = 4 * 60 * 60 * 1000;
@@ -35,7 +35,7 @@ export function VenueActions({ event, club }: { event: ScheduleEvent; club: Club
   }
 
   function addToCalendar() {
-    const title = isTournament(event) ? event.title : t('schedule.eventTitles.cash');
+    const title = getEventTitle(t, event);
     systemApps
       .openCalendarForm({
         title: `${title} · ${club.name}`,

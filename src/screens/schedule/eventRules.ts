@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { Tournament } from '../../lib/api/types';
 import type { ScheduleEvent } from '../../lib/queries/schedule';
 
@@ -5,6 +7,10 @@ const EXPIRY_MS = 12 * 60 * 60 * 1000;
 
 export function isTournament(event: ScheduleEvent): event is Tournament {
   return 'structureName' in event;
+}
+
+export function getEventTitle(t: TFunction, event: ScheduleEvent): string {
+  return isTournament(event) ? event.title : t('schedule.eventTitles.cash');
 }
 
 export function isInProgress({ status }: ScheduleEvent): boolean {
