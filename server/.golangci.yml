@@ -23,7 +23,14 @@ linters:
             - { pkg: klover/server/dev, desc: only the dev entry point may use stand-ins }
             - { pkg: klover/server/internal/servertest, desc: only tests may use servertest }
         handlers:
-          files: ['**/internal/member/*', '**/internal/platform/*', '**/internal/store/*', '**/internal/live/*', '!$test']
+          files:
+            [
+              '**/internal/member/*',
+              '**/internal/platform/*',
+              '**/internal/store/*',
+              '**/internal/live/*',
+              '!$test',
+            ]
           deny:
             - { pkg: klover/server/internal/app, desc: imports point from app to handlers to store }
         store:
