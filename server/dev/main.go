@@ -46,6 +46,9 @@ func runCommand(shouldReset bool) error {
 	if shouldReset {
 		return resetData(ctx, config)
 	}
-	listen := func() (net.Listener, error) { return new(net.ListenConfig).Listen(ctx, "tcp", config.HTTPAddress) }
-	return runServer(ctx, config, listen, os.Stderr)
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", config.HTTPAddress)
+	if err != nil {
+		return err
+	}
+	return runServer(ctx, config, listener, os.Stderr)
 }

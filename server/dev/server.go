@@ -22,9 +22,8 @@ const (
 	sessionSecret  = "dev-session-secret-that-protects-nothing"
 )
 
-// runServer creates, migrates and seeds the database, then serves until ctx ends. It calls
-// listen last, because a readiness probe that waited for the seed would be refused and logged as an error.
-func runServer(ctx context.Context, config settings, listen func() (net.Listener, error), logOutput io.Writer) error {
+// runServer creates, migrates and seeds the database, then serves on listener until ctx ends.
+func runServer(ctx context.Context, config settings, listener net.Listener, logOutput io.Writer) error {
 	if err := database.Create(ctx, config.DatabaseURL); err != nil {
 		return err
 	}
@@ -69,10 +68,6 @@ func runServer(ctx context.Context, config settings, listen func() (net.Listener
 	mux.Handle("GET /dev/", http.StripPrefix("/dev", platformPage))
 	mux.Handle("GET /dev/pushes", pushSender)
 
-	listener, err := listen()
-	if err != nil {
-		return err
-	}
 	devLogger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 	return server.Run(ctx, listener, allowAnyOrigin(mux))
 }

@@ -36,14 +36,11 @@ func newSettings(t *testing.T) settings {
 
 func startDevServer(t *testing.T, config settings) *servertest.Server {
 	t.Helper()
-	listen := sync.OnceValues(func() (net.Listener, error) {
-		return new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	})
-	listener, err := listen()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	ctx, cancel := context.WithCancel(context.Background())
 	var running sync.WaitGroup
-	running.Go(func() { assert.NoError(t, runServer(ctx, config, listen, t.Output())) })
+	running.Go(func() { assert.NoError(t, runServer(ctx, config, listener, t.Output())) })
 	stop := func() {
 		cancel()
 		running.Wait()
