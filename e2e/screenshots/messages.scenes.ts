@@ -72,6 +72,17 @@ scene('list with a paused membership', async ({ app, t }) => {
   await expect(app.getText(t('messages.listHint'))).toBeVisible();
 });
 
+scene('list with an undeliverable message', async ({ app, t, network, member }) => {
+  await launchOnConversation(app, member);
+  await network.goOffline();
+  await sendMessage(app, 'Is there a seat on Friday too?');
+  await app.getButton(t('common.back')).click();
+  await setMembershipStatus(member.membership.id, 'suspended');
+  await network.goOnline();
+  await app.getButton(t('common.writeRefused.message')).click();
+  await expect(app.getText(t('messages.undeliverableTitle'))).toBeVisible();
+});
+
 scene('list without a club', async ({ app, t }) => {
   await launchOnList(app, { login: 'nora' });
   await expect(app.getButton(t('clubs.joinByCode'))).toBeVisible();
