@@ -12,4 +12,5 @@ export const fakeSystemApps: SystemApps = {
     link.href = URL.createObjectURL(new Blob([content], { type: 'application/json' }));
     link.click();
   },
+  removeSharedFiles: async () => logFakeCall('systemApps.removeSharedFiles'),
 };

@@ -150,6 +150,8 @@ export interface SystemApps {
   openAddress(address: string): Promise<void>;
   openCalendarForm(event: CalendarEvent): Promise<void>;
   shareJsonFile(fileName: string, content: string): Promise<void>;
+  /** Deletes the copies that `shareJsonFile` has left on the phone. */
+  removeSharedFiles(): Promise<void>;
 }
 
 /** Everything that the app needs from the device. An entry point passes one of these to `App`. */

@@ -77,6 +77,7 @@ export function createTestDevice() {
       openAddress: mockAction(),
       openCalendarForm: mockAction(),
       shareJsonFile: mockAction(),
+      removeSharedFiles: mockAction(),
     },
     DatePicker: TestDatePicker,
     ClubMap: TestClubMap,

@@ -56,3 +56,11 @@ test('shares the newest content when a file name is used again', async () => {
   const sharedFile = new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
   await expect(sharedFile.text()).resolves.toBe('{"version":2}');
 });
+
+test('removes a file that was shared', async () => {
+  await systemApps.shareJsonFile('data.json', '{}');
+
+  await systemApps.removeSharedFiles();
+
+  expect(new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '').exists).toBe(false);
+});

@@ -1,10 +1,14 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { SystemApps } from '../types';
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
 
 export const systemApps: SystemApps = {
   async openUrl(url) {
@@ -28,9 +32,16 @@ export const systemApps: SystemApps = {
 
   async shareJsonFile(fileName, content) {
     // The file stays in the cache directory: on Android, the receiving app reads it later.
-    const file = new File(Paths.cache, fileName);
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName);
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  async removeSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -153,6 +153,7 @@ export class MemberSession {
       this.cachePersistence.remove(),
       this.adapters.localNotifications.replaceAll([]),
       this.adapters.push.dismissAll(),
+      this.adapters.systemApps.removeSharedFiles(),
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
     ]);

@@ -162,6 +162,14 @@ describe('Delete account', () => {
     expect(screen.getByText(WELCOME_HEADING)).toBeOnTheScreen();
   });
 
+  it('removes a downloaded copy of the data from the phone', async () => {
+    const app = await launchOnConfirmation();
+
+    await press('Delete my account');
+
+    expect(app.adapters.systemApps.removeSharedFiles).toHaveBeenCalled();
+  });
+
   it('leaves the phone signed out after a restart', async () => {
     const app = await launchOnConfirmation();
     await press('Delete my account');
